@@ -1,0 +1,4 @@
+export { importPicture } from "./importPicture";
+export { makeThumbnail } from "./makeThumbnail";
+export { pendingPicture, pickPicture } from "./picker";
+export { readBundledPicture } from "./readBundledPicture";
