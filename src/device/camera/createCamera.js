@@ -1,0 +1,57 @@
+const CAPTURE_TIMEOUT_MS = 5000;
+
+const ignore = () => {};
+
+/**
+ * One run of the camera, from a start to the next stop. The driver makes the platform's calls, and this puts them in
+ * order: the latest of lock and unlock wins, however late an earlier one answers.
+ */
+export function createCamera(driver) {
+  let latestRequest = 0;
+  let torchSwitched;
+  let isRunning = true;
+
+  return {
+    frameAspect: driver.frameAspect,
+    hasTorch: driver.hasTorch,
+    isDemo: driver.isDemo,
+
+    async lock(meterPoint, { refocus = false } = {}) {
+      const request = ++latestRequest;
+      const isWanted = () => isRunning && request === latestRequest;
+      try {
+        await torchSwitched;
+        if (refocus && isWanted()) await driver.release().catch(ignore);
+        // Blank paper may give nothing to focus on, and a steady picture still beats one that hunts.
+        if (refocus && isWanted()) await driver.focus?.(meterPoint).catch(ignore);
+        if (isWanted()) await driver.hold(meterPoint);
+      } catch (error) {
+        if (isWanted()) throw error;
+      }
+    },
+
+    async unlock() {
+      latestRequest++;
+      await driver.release();
+    },
+
+    async capture() {
+      // iOS ends the whole app when a stopped session is asked for a photo.
+      if (!isRunning) throw new Error("The camera has stopped");
+      let timer;
+      const timeout = new Promise((_, reject) => {
+        timer = setTimeout(() => reject(new Error("The camera gave no still in time")), CAPTURE_TIMEOUT_MS);
+      });
+      return Promise.race([driver.takeStill(), timeout]).finally(() => clearTimeout(timer));
+    },
+
+    setTorch(isOn) {
+      // A hot or closing camera refuses, which is no reason to give up the preview.
+      if (driver.hasTorch) torchSwitched = driver.setTorch(isOn).catch(ignore);
+    },
+
+    markStopped() {
+      isRunning = false;
+    },
+  };
+}

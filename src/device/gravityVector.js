@@ -1,0 +1,13 @@
+const toDegrees = (radians) => (radians * 180) / Math.PI;
+
+export const mapAxes = (valueOn) => ({ x: valueOn("x"), y: valueOn("y"), z: valueOn("z") });
+
+export const blend = (from, to, share) => mapAxes((axis) => from[axis] + (to[axis] - from[axis]) * share);
+
+export function degreesBetween(a, b) {
+  const cross = Math.hypot(a.y * b.z - a.z * b.y, a.z * b.x - a.x * b.z, a.x * b.y - a.y * b.x);
+  return toDegrees(Math.atan2(cross, a.x * b.x + a.y * b.y + a.z * b.z));
+}
+
+/** The angle between the screen's normal and the vertical. The sign of z differs by platform. */
+export const tiltDegrees = ({ x, y, z }) => toDegrees(Math.atan2(Math.hypot(x, y), Math.abs(z)));

@@ -1,0 +1,33 @@
+import { blend, degreesBetween, tiltDegrees } from "./gravityVector";
+
+// Two averages of the readings: the quick one notices a move, and the steady one, which lengthens while the phone
+// rests, is shown.
+const QUICK_READINGS = 10;
+const STEADY_READINGS = 100;
+const MOVE_DEGREES = 0.8;
+const HYSTERESIS_DEGREES = 0.3;
+const PAUSE_SECONDS = 0.25;
+
+/** Returns a function that takes each reading, and calls `onTilt` when the whole degrees to show have changed. */
+export function createTiltReadout(onTilt) {
+  let quick, steady;
+  let count = 0;
+  let shown = { degrees: Infinity, seconds: -Infinity };
+
+  return (reading) => {
+    count = Math.min(count + 1, STEADY_READINGS);
+    quick = blend(quick ?? reading, reading, 1 / Math.min(count, QUICK_READINGS));
+    steady = blend(steady ?? reading, reading, 1 / count);
+    if (degreesBetween(quick, steady) > MOVE_DEGREES) {
+      steady = quick;
+      count = QUICK_READINGS;
+    }
+
+    const tilt = tiltDegrees(steady);
+    const hasChanged = Math.abs(tilt - shown.degrees) > 0.5 + HYSTERESIS_DEGREES;
+    if (hasChanged && reading.seconds - shown.seconds >= PAUSE_SECONDS) {
+      shown = { degrees: Math.round(tilt), seconds: reading.seconds };
+      onTilt(shown.degrees);
+    }
+  };
+}
