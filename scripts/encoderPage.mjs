@@ -25,7 +25,7 @@ export async function buildEncoderPage() {
 <script>${outputFiles[0].text}</script>`;
 
   await mkdir(join(VIDEO_FOLDER, "build"), { recursive: true });
-  await writeFile(join(VIDEO_FOLDER, "build/encoderPage.js"), `export const ENCODER_PAGE = ${JSON.stringify(html)};\n`);
+  await writeFile(join(VIDEO_FOLDER, "build/encoderPage.json"), `${JSON.stringify(html)}\n`);
   return html;
 }
 

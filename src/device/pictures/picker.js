@@ -1,9 +1,10 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { UserError } from "../../utils/userError";
 
 // With these, both platforms copy the file as it is and decode nothing.
 const UNTOUCHED_PICTURE = { mediaTypes: ["images"], quality: 1, preferredAssetRepresentationMode: "current" };
+const LIBRARY_FOLDERS = ["ImagePicker", "ImageManipulator"];
 
 async function chosenAsset(pickerResult) {
   try {
@@ -21,8 +22,13 @@ export async function pickPicture() {
   return chosenAsset(launchImageLibraryAsync(UNTOUCHED_PICTURE));
 }
 
-/** What was picked just before Android killed the app, or null. */
-export const pendingPicture = () => chosenAsset(getPendingResultAsync());
+/** For start-up: what was picked just before Android killed the app, or null. */
+export async function pendingPicture() {
+  // An import that was killed midway has left its copies here.
+  const folders = LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name));
+  folders.filter((folder) => folder.exists).forEach((folder) => folder.delete());
+  return chosenAsset(getPendingResultAsync());
+}
 
 export const readAsset = (asset) => new File(asset.uri).bytes();
 

@@ -2,7 +2,7 @@ import { createRef, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { create } from "zustand";
-import { ENCODER_PAGE } from "./build/encoderPage";
+import ENCODER_PAGE from "./build/encoderPage.json";
 import { createPageEncoder, PAGE_URL } from "./pageEncoder";
 
 const SOURCE = { html: ENCODER_PAGE, baseUrl: PAGE_URL };
