@@ -1,8 +1,10 @@
 const toDegrees = (radians) => (radians * 180) / Math.PI;
 
-export const mapAxes = (valueOn) => ({ x: valueOn("x"), y: valueOn("y"), z: valueOn("z") });
-
-export const blend = (from, to, share) => mapAxes((axis) => from[axis] + (to[axis] - from[axis]) * share);
+export const blend = (from, to, share) => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+  z: from.z + (to.z - from.z) * share,
+});
 
 export function degreesBetween(a, b) {
   const cross = Math.hypot(a.y * b.z - a.z * b.y, a.z * b.x - a.x * b.z, a.x * b.y - a.y * b.x);

@@ -1,37 +1,43 @@
-import { blend, degreesBetween, mapAxes } from "./gravityVector";
+import { blend, degreesBetween } from "./gravityVector";
 
 const MOVED_DEGREES = 0.5;
-const MOVED_SECONDS = 1;
 // The finger that tapped Lock is still rocking the stand.
 const SETTLE_SECONDS = 1;
-// A median, unlike a mean, keeps no trace of a knock once it has passed.
-const MEDIAN_READINGS = 31;
-// The resting place goes on being averaged for this many readings, so that its own noise raises no alarm later.
-const ANCHOR_READINGS = 600;
+// Readings are averaged in blocks of half a second. Unlike a running average, these keep no trace of a past knock.
+const BLOCK_READINGS = 10;
+// Four blocks in a row enclose a whole second, wherever the move falls among them.
+const MOVED_BLOCKS = 4;
+// The resting place has noise of its own, so it is refined for half a minute and trusted less at first.
+const ANCHOR_BLOCKS = { least: 2, most: 60 };
+const ANCHOR_DOUBT_DEGREES = 0.4;
 
-const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
+const mean = (vectors) => vectors.reduce((soFar, vector, index) => blend(soFar, vector, 1 / (index + 1)));
 
 /** Returns a function that takes each reading, and calls `onMoved` once if the phone comes to rest somewhere else. */
 export function createTiltAnchor(onMoved) {
-  const recent = [];
-  let anchor, startedAt, lastInPlaceAt;
-  let anchorCount = MEDIAN_READINGS;
+  const readings = [];
+  const restingBlocks = [];
+  let strayBlocks = [];
+  let startedAt;
   let hasMoved = false;
+
+  const shiftOf = (vector) => degreesBetween(vector, mean(restingBlocks));
 
   return (reading) => {
     startedAt ??= reading.seconds;
     if (hasMoved || reading.seconds - startedAt < SETTLE_SECONDS) return;
-    if (recent.push(reading) < MEDIAN_READINGS) return;
-    const smoothed = mapAxes((axis) => median(recent.map((each) => each[axis])));
-    recent.shift();
-    anchor ??= smoothed;
+    if (readings.push(reading) < BLOCK_READINGS) return;
+    const block = mean(readings.splice(0));
 
-    if (degreesBetween(smoothed, anchor) <= MOVED_DEGREES) {
-      lastInPlaceAt = reading.seconds;
-      if (anchorCount < ANCHOR_READINGS) anchor = blend(anchor, smoothed, 1 / ++anchorCount);
-    } else if (reading.seconds - lastInPlaceAt > MOVED_SECONDS) {
-      hasMoved = true;
-      onMoved();
+    if (restingBlocks.length >= ANCHOR_BLOCKS.least && shiftOf(block) > MOVED_DEGREES) {
+      strayBlocks = [...strayBlocks, block].slice(-MOVED_BLOCKS);
+      const doubt = ANCHOR_DOUBT_DEGREES / restingBlocks.length;
+      // A tremor strays to both sides, and so cancels out in the mean.
+      hasMoved = strayBlocks.length === MOVED_BLOCKS && shiftOf(mean(strayBlocks)) > MOVED_DEGREES + doubt;
+      if (hasMoved) onMoved();
+    } else {
+      strayBlocks = [];
+      if (restingBlocks.length < ANCHOR_BLOCKS.most) restingBlocks.push(block);
     }
   };
 }
