@@ -1,9 +1,14 @@
+import { File } from "expo-file-system";
 import { Image } from "expo-image";
-import { ImageManipulator } from "expo-image-manipulator";
-import { shrinkPicture } from "./shrinkPicture";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { shrinkSteps } from "./sizes";
 
-async function uprightImage(source) {
+const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };
+
+/** The upright image of a URI or of another image, resized to each of `sizes` in turn. */
+async function render(source, sizes = []) {
   const context = ImageManipulator.manipulate(source);
+  sizes.forEach((size) => context.resize(size));
   return context.renderAsync().finally(() => context.release());
 }
 
@@ -11,11 +16,11 @@ export async function decodeAsset({ uri }, { format, width, height }, longSide) 
   // The manipulator decodes at full size, so a large picture goes through expo-image, which samples it down.
   // Only then, and never a GIF: on Android expo-image returns an animation, which the manipulator refuses.
   const isLarge = Math.max(width, height) > longSide;
-  if (!isLarge || format === "GIF") return uprightImage(uri);
+  if (!isLarge || format === "GIF") return render(uri);
 
   const sampled = await Image.loadAsync(uri, { maxWidth: longSide, maxHeight: longSide });
   try {
-    return await uprightImage(sampled);
+    return await render(sampled);
   } finally {
     sampled.release();
     // expo-image caches what it loads, on iOS with the location data.
@@ -23,6 +28,12 @@ export async function decodeAsset({ uri }, { format, width, height }, longSide) 
   }
 }
 
-export function encodePicture(image, output) {
-  return shrinkPicture(image, image, output).finally(() => image.release());
+export async function shrinkPicture(source, size, { longSide, extension, quality }) {
+  const image = await render(source, shrinkSteps(size, longSide));
+  const saving = image.saveAsync({ format: SAVE_FORMATS[extension], compress: quality });
+  const { uri, width, height } = await saving.finally(() => image.release());
+  const file = new File(uri);
+  return { bytes: await file.bytes().finally(() => file.delete()), extension, width, height };
 }
+
+export const encodePicture = (image, output) => shrinkPicture(image, image, output).finally(() => image.release());

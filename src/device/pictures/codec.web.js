@@ -1,10 +1,10 @@
+// A canvas does this work here, because the manipulator's web version resizes in a slow JavaScript loop.
 import { fitWithin } from "./sizes";
 
 const MIME_TYPES = { jpg: "image/jpeg", png: "image/png" };
 
 export const decodeAsset = (file) => createImageBitmap(file);
 
-// The manipulator's web version resizes in a JavaScript loop, which takes seconds for a large photo.
 export async function encodePicture(bitmap, { longSide, extension, quality }) {
   const { width, height } = fitWithin(bitmap, longSide);
   const canvas = new OffscreenCanvas(width, height);
@@ -15,4 +15,9 @@ export async function encodePicture(bitmap, { longSide, extension, quality }) {
   bitmap.close();
   const blob = await canvas.convertToBlob({ type: MIME_TYPES[extension], quality });
   return { bytes: new Uint8Array(await blob.arrayBuffer()), extension, width, height };
+}
+
+export async function shrinkPicture(uri, _size, output) {
+  const response = await fetch(uri);
+  return encodePicture(await createImageBitmap(await response.blob()), output);
 }

@@ -1,4 +1,4 @@
-import { shrinkPicture } from "./shrinkPicture";
+import { shrinkPicture } from "./codec";
 
 const LONG_SIDE = 480;
 const QUALITY = 0.85;

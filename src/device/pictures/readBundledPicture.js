@@ -1,5 +1,5 @@
 import { Asset } from "expo-asset";
-import { readBundledFile } from "./files";
+import { readBundledFile } from "./bundledFile";
 import { inspectPicture } from "./inspectPicture";
 
 /** The file behind a `require()`d PNG or JPEG, as `{ bytes, extension }`. */

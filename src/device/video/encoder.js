@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { createRef, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
@@ -8,6 +9,7 @@ import { createPageEncoder, PAGE_URL } from "./pageEncoder";
 const SOURCE = { html: ENCODER_PAGE, baseUrl: PAGE_URL };
 // The WebView hands whatever is not on this list to the system's browser, so all is listed and refused below.
 const EVERY_ORIGIN = ["*"];
+const KEEP_AWAKE_TAG = "video-export";
 
 const useOpenPage = create(() => ({ page: null }));
 let pagesOpened = 0;
@@ -15,9 +17,14 @@ let pagesOpened = 0;
 function openPage(listeners) {
   const page = { ...listeners, key: ++pagesOpened, webView: createRef() };
   useOpenPage.setState({ page });
+  // A long export outlasts the screen's time-out, and a sleeping phone takes its encoder away.
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => {});
   return {
     postMessage: (text) => page.webView.current.postMessage(text),
-    close: () => useOpenPage.setState({ page: null }),
+    close() {
+      useOpenPage.setState({ page: null });
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { Buffer } from "node:buffer";
 import { act, render, screen } from "@testing-library/react-native";
 import { double as disk } from "expo-file-system";
+import { double as keepAwake } from "expo-keep-awake";
 import { double as library } from "expo-media-library";
 import { double as sharing } from "expo-sharing";
 import { double as webView } from "react-native-webview";
@@ -35,6 +36,7 @@ beforeEach(() => {
 afterEach(() => {
   expect(webView.pages.size).toBe(0);
   expect(disk.openHandleCount()).toBe(0);
+  expect(keepAwake.isAwake).toBe(false);
 });
 
 test("an export writes each part at its position, and reaches the gallery", async () => {
@@ -67,6 +69,12 @@ test("only the latest export is kept, until it is cleared", async () => {
   expect(Object.keys(disk.files())).toEqual([video.uri]);
   await clearExports();
   expect(disk.files()).toEqual({});
+});
+
+test("the screen stays awake during an export", async () => {
+  let wasAwake;
+  await runExport({ atSecondFrame: () => (wasAwake = keepAwake.isAwake) });
+  expect(wasAwake).toBe(true);
 });
 
 test("the page may not navigate", async () => {
