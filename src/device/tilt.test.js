@@ -51,7 +51,7 @@ describe("the readout", () => {
   });
 
   test("shows a change of a single degree", () => {
-    for (const reports of forEachSeed(createTiltReadout, (seconds) => ({ pitch: seconds < 20 ? 11 : 10 }), 35)) {
+    for (const reports of forEachSeed(createTiltReadout, (seconds) => ({ pitch: seconds < 20 ? 11 : 10 }), 28)) {
       expect(reports.at(-1).value).toBe(10);
     }
   });

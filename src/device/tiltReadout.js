@@ -1,10 +1,11 @@
 import { blend, degreesBetween, tiltDegrees } from "./gravityVector";
 
 // Two averages of the readings: the quick one notices a move, and the steady one, which lengthens while the phone
-// rests, is shown.
+// rests and shortens while it moves, is shown.
 const QUICK_READINGS = 10;
 const STEADY_READINGS = 100;
-const MOVE_DEGREES = 0.8;
+const MOVE_DEGREES = 0.45;
+const FORGETTING = 0.85;
 const HYSTERESIS_DEGREES = 0.3;
 const PAUSE_SECONDS = 0.25;
 
@@ -18,10 +19,7 @@ export function createTiltReadout(onTilt) {
     count = Math.min(count + 1, STEADY_READINGS);
     quick = blend(quick ?? reading, reading, 1 / Math.min(count, QUICK_READINGS));
     steady = blend(steady ?? reading, reading, 1 / count);
-    if (degreesBetween(quick, steady) > MOVE_DEGREES) {
-      steady = quick;
-      count = QUICK_READINGS;
-    }
+    if (degreesBetween(quick, steady) > MOVE_DEGREES) count = Math.max(1, count * FORGETTING);
 
     const tilt = tiltDegrees(steady);
     const hasChanged = Math.abs(tilt - shown.degrees) > 0.5 + HYSTERESIS_DEGREES;

@@ -193,6 +193,6 @@ describe("capture", () => {
     jest.useFakeTimers();
     const capturing = camera.capture();
     jest.advanceTimersByTime(5000);
-    await expect(capturing).rejects.toThrow("no still in time");
+    await expect(capturing).rejects.toThrow("timed out");
   });
 });

@@ -10,7 +10,8 @@ export function browserDriver({ element, width, height, track }) {
   const lockable = MODES.filter((name) => ["manual", "continuous"].every((mode) => capabilities[name]?.includes(mode)));
 
   async function setModes(mode) {
-    if (lockable.length > 0) await track.applyConstraints({ advanced: lockable.map((name) => ({ [name]: mode })) });
+    const modes = Object.fromEntries(lockable.map((name) => [name, mode]));
+    if (lockable.length > 0) await track.applyConstraints({ advanced: [modes] });
   }
 
   return {

@@ -1,3 +1,5 @@
+import pTimeout from "p-timeout";
+
 const CAPTURE_TIMEOUT_MS = 5000;
 
 const ignore = () => {};
@@ -38,11 +40,7 @@ export function createCamera(driver) {
     async capture() {
       // iOS ends the whole app when a stopped session is asked for a photo.
       if (!isRunning) throw new Error("The camera has stopped");
-      let timer;
-      const timeout = new Promise((_, reject) => {
-        timer = setTimeout(() => reject(new Error("The camera gave no still in time")), CAPTURE_TIMEOUT_MS);
-      });
-      return Promise.race([driver.takeStill(), timeout]).finally(() => clearTimeout(timer));
+      return pTimeout(driver.takeStill(), { milliseconds: CAPTURE_TIMEOUT_MS });
     },
 
     setTorch(isOn) {
