@@ -1,6 +1,6 @@
 import { ballOutline, neckOutline } from "./headOutline";
 import { headSolids, isHidden } from "./headSolids";
-import { blend, dot, viewAxes } from "./headSpace";
+import { blend, dot, scaled, viewAxes } from "./headSpace";
 
 /** The shape of A4, so that a guide which fills such a sheet is not stretched. */
 export const HEAD_ASPECT = 210 / 297;
@@ -11,14 +11,14 @@ const PICTURE_WIDTH = 4.5;
 const EDGE_HALVINGS = 5;
 
 /** A bundled line and, unless it lies on the centre plane, its mirror image. */
-function bothSides({ points, sunk = 0 }) {
+function bothSides({ points, seenAtRadius }) {
   "worklet";
   const half = [];
   for (let index = 0; index < points.length; index += 3) {
     half.push({ x: points[index], y: points[index + 1], z: points[index + 2] });
   }
   const halves = half.every(({ x }) => x === 0) ? [half] : [half, half.map(({ x, y, z }) => ({ x: -x, y, z }))];
-  return halves.map((path) => ({ path, sunk }));
+  return halves.map((path) => ({ path, seenAtRadius }));
 }
 
 function linesOf(guide, cut, view) {
@@ -27,21 +27,22 @@ function linesOf(guide, cut, view) {
     ...(guide.ball ? ballOutline(guide.ball, cut, view) : []),
     ...(guide.neck ? neckOutline(guide.neck, view) : []),
   ];
-  return [...outlines.map((path) => ({ path, sunk: 0 })), ...guide.lines.flatMap(bothSides)];
+  return [...outlines.map((path) => ({ path })), ...guide.lines.flatMap(bothSides)];
 }
 
-/** A sunk line, such as an eye in its socket, is seen whenever the surface in front of it is. */
-function sideOf(solids, point, sunk) {
+/** An eye lies in its socket, inside the ball, and is seen whenever the surface over it is. */
+function sideOf(solids, point, seenAtRadius) {
   "worklet";
-  return isHidden(solids, { x: point.x, y: point.y, z: point.z + sunk }) ? "far" : "near";
+  const tested = seenAtRadius ? scaled(point, seenAtRadius / Math.sqrt(dot(point, point))) : point;
+  return isHidden(solids, tested) ? "far" : "near";
 }
 
 /** Where the segment that starts on `side` passes to the other side. */
-function crossing(solids, from, to, side, sunk) {
+function crossing(solids, from, to, side, seenAtRadius) {
   "worklet";
   let share = 0.5;
   for (let halving = 2; halving <= EDGE_HALVINGS; halving += 1) {
-    share += (sideOf(solids, blend(from, 1 - share, to, share), sunk) === side ? 1 : -1) / 2 ** halving;
+    share += (sideOf(solids, blend(from, 1 - share, to, share), seenAtRadius) === side ? 1 : -1) / 2 ** halving;
   }
   return blend(from, 1 - share, to, share);
 }
@@ -55,13 +56,13 @@ function headToPicture(point, view) {
 function projectLines(lines, solids, view) {
   "worklet";
   const polylines = { near: [], far: [] };
-  for (const { path, sunk } of lines) {
-    let side = sideOf(solids, path[0], sunk);
+  for (const { path, seenAtRadius } of lines) {
+    let side = sideOf(solids, path[0], seenAtRadius);
     let run = [headToPicture(path[0], view)];
     for (let index = 1; index < path.length; index += 1) {
-      const nextSide = sideOf(solids, path[index], sunk);
+      const nextSide = sideOf(solids, path[index], seenAtRadius);
       if (nextSide !== side) {
-        const edge = headToPicture(crossing(solids, path[index - 1], path[index], side, sunk), view);
+        const edge = headToPicture(crossing(solids, path[index - 1], path[index], side, seenAtRadius), view);
         polylines[side].push([...run, edge]);
         run = [edge];
         side = nextSide;

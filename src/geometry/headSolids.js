@@ -1,5 +1,5 @@
 // The convex solids that hide a head's far side. Each is bounded by planes, and perhaps by a sphere or a cylinder.
-import { blend, dot, neckAxis } from "./headSpace";
+import { blend, dot, neckAxis, scaled } from "./headSpace";
 
 // Solids are this much smaller than they are drawn, so that none hides the lines on its own surface.
 const SKIN = 0.006;
@@ -26,7 +26,7 @@ function roundSurface(centre, axis, radius, toViewer) {
 function neckSolid(neck, toViewer) {
   "worklet";
   const { top, length, down } = neckAxis(neck);
-  const up = blend(down, -1, ORIGIN, 0);
+  const up = scaled(down, -1);
   return {
     planes: [plane(up, dot(up, top), toViewer), plane(down, dot(down, top) + length, toViewer)],
     round: roundSurface(top, down, Math.min(...neck.radii), toViewer),

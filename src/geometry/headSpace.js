@@ -5,6 +5,11 @@ export function dot(a, b) {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
+export function scaled({ x, y, z }, factor) {
+  "worklet";
+  return { x: x * factor, y: y * factor, z: z * factor };
+}
+
 /** The weighted sum `a * aWeight + b * bWeight`. */
 export function blend(a, aWeight, b, bWeight) {
   "worklet";

@@ -32,24 +32,41 @@ export function browAndCentreLines() {
 export const thirds = ({ chinCorner }) => ({
   lines: [
     { name: "hairline", points: arc(9, 0, 90, (cos, sin) => [CUT * sin, 1, CUT * cos]) },
-    { name: "nose line", points: arc(10, 0, 90, (cos, sin) => [CUT * sin, -1, BALL * cos]) },
+    {
+      name: "nose line",
+      points: smooth(
+        [
+          [0, -1, BALL],
+          [0.45, -1, 1.37],
+          [0.88, -1, 1.12],
+          [1.07, -1, 0.6],
+          [CUT, -1, 0],
+        ],
+        2,
+      ),
+    },
     { name: "chin line", points: smooth([[0, -2, BALL], [chinCorner[0] * 0.55, -2, 1.46], chinCorner], 2) },
   ],
 });
 
+/** Moves a point that lies inside the cut ball sideways onto its surface, where it can be seen. */
+function clearOfBall([x, y, z]) {
+  const surface = Math.sqrt(Math.max(0, BALL ** 2 - y * y - z * z));
+  return [Math.max(x, Math.min(CUT, surface)), y, z];
+}
+
 export function jaw({ jawAngle, chinCorner, hasRoundJaw, cheekbone, cheekHollow }) {
-  const hinge = [CUT, -0.8, 0];
-  const temple = [CUT, 0, 1];
+  const hinge = [CUT, -1, 0];
+  const temple = [CUT, -0.28, 0.96];
   const midJaw = mix(jawAngle, chinCorner, 0.55).map((value, axis) => value + [0.04, -0.03, 0][axis]);
   const jawline = hasRoundJaw
-    ? smooth([hinge, [1.04, -1.1, 0.1], jawAngle, midJaw, chinCorner], 3)
+    ? smooth([hinge, jawAngle, midJaw, chinCorner], 4)
     : straight([hinge, jawAngle, chinCorner], LONGEST);
   const corners = [[0, 0, 1.46], [0, -1.98, 1.46], [1.06, 0, 0.98], [CUT, 0, 0], hinge, jawAngle, chinCorner];
   return {
     lines: [
-      { name: "jaw", points: jawline },
-      { name: "cheek", points: smooth([temple, [1.04, -0.28, 1.02], cheekbone, cheekHollow, chinCorner], 4) },
-      { name: "cheekbone", points: smooth([[CUT, -0.42, 0], [CUT, -0.48, 0.55], cheekbone], 3) },
+      { name: "jaw", points: jawline.map(clearOfBall) },
+      { name: "cheek", points: smooth([temple, cheekbone, cheekHollow, chinCorner], 4).map(clearOfBall) },
     ],
     block: hullPlanes([...corners, mix(cheekbone, [0, -0.6, 0], 0.05)].map(([x, y, z]) => [x * 0.97, y, z])),
   };

@@ -1,9 +1,9 @@
 // Step 6. Only the +x half is described; the app mirrors it.
-import { arc, mix, sample, smooth, straight } from "../curves.mjs";
+import { arc, sample, smooth, straight } from "../curves.mjs";
 import { BALL, CUT, LONGEST } from "./construction.mjs";
 import { hullPlanes } from "./hull.mjs";
 
-const EYE = { x: 0.47, y: -0.25, halfWidth: 0.235, socketDepth: 0.2 };
+const EYE = { x: 0.47, y: -0.25, halfWidth: 0.235 };
 const LOWER_LIP = -1.5;
 
 function eye({ opening, slant, lash }) {
@@ -11,7 +11,7 @@ function eye({ opening, slant, lash }) {
   const onEyeball = (across, rise) => [
     EYE.x + across * EYE.halfWidth,
     EYE.y + rise + across * slant,
-    1.33 - 0.075 * across - 0.075 * across ** 2 + 0.15 * rise,
+    1.3 - 0.1 * across - 0.06 * across ** 2 + 0.15 * rise,
   ];
   const lid = (height, lean) =>
     sample(6, (share) => 2 * share - 1).map((t) => onEyeball(t, height * (1 - t * t) * (1 + lean * t)));
@@ -23,7 +23,7 @@ function eye({ opening, slant, lash }) {
     { name: "lower lid", points: lid(-opening * 0.85, 0.2) },
     { name: "iris, outer", points: iris(-reach - 2, reach - 4) },
     { name: "iris, inner", points: iris(180 - reach, 180 + reach - 4) },
-  ].map((line) => ({ ...line, sunk: EYE.socketDepth }));
+  ].map((line) => ({ ...line, seenAtRadius: BALL }));
 }
 
 function eyebrow({ lift, arch, thickness }) {
@@ -55,7 +55,7 @@ function mouth({ halfWidth, line, upperLip, pout }) {
     const [across, y] = point;
     return [across * halfWidth, y, forward - (forward - 1.37) * across ** 2];
   };
-  const lip = (name, forward, points) => ({ name, points: points.map(onLips(forward)), sunk: 0.06 });
+  const lip = (name, forward, points) => ({ name, points: points.map(onLips(forward)) });
   const corner = [1, line + 0.005];
   const lowerLip = sample(5, (across) => [across, corner[1] + (LOWER_LIP - corner[1]) * (1 - across ** 2.2)]);
   return [
@@ -63,8 +63,25 @@ function mouth({ halfWidth, line, upperLip, pout }) {
       [0, line + upperLip * 0.75],
       ...smooth([[0.22, line + upperLip], [0.6, line + upperLip * 0.6], corner], 2),
     ]),
-    lip("mouth line", BALL + 0.02, smooth([[0, line - 0.015], [0.35, line + 0.008], corner], 2)),
-    lip("lower lip", pout - 0.04, lowerLip),
+    lip("mouth line", pout - 0.055, smooth([[0, line - 0.015], [0.35, line + 0.008], corner], 2)),
+    lip("lower lip", pout - 0.05, lowerLip),
+    {
+      name: "lip profile",
+      points: [
+        [0, -1, 1.54],
+        [0, -1.12, 1.54],
+        [0, line + upperLip * 0.75, pout],
+        [0, line - 0.015, pout - 0.055],
+        [0, line - 0.08, pout - 0.02],
+        [0, LOWER_LIP, pout - 0.05],
+        [0, -1.58, BALL],
+      ],
+    },
+    lip("chin crease", BALL, [
+      [0, -1.63],
+      [0.25, -1.635],
+      [0.5, -1.67],
+    ]),
   ];
 }
 
@@ -96,12 +113,13 @@ function ear({ top, depth, flare }) {
 
 function neckBase({ top, base, radii }) {
   const lean = Math.atan2(top[1] - base[1], top[0] - base[0]);
-  const onNeck = (share, cos, sin) => {
-    const [y, z] = mix(top, base, share);
-    const radius = radii[Math.round(share * (radii.length - 1))];
-    return [radius * sin, y - radius * cos * Math.sin(lean), z + radius * cos * Math.cos(lean)];
-  };
-  return { name: "neck base", points: arc(14, 0, 180, (cos, sin) => onNeck(1, cos, sin)) };
+  const radius = radii.at(-1);
+  const onRim = (cos, sin) => [
+    radius * sin,
+    base[0] - radius * cos * Math.sin(lean),
+    base[1] + radius * cos * Math.cos(lean),
+  ];
+  return { name: "neck base", points: arc(14, 0, 180, onRim) };
 }
 
 export function features(head) {
