@@ -13,3 +13,10 @@ export function degreesBetween(a, b) {
 
 /** The angle between the screen's normal and the vertical. The sign of z differs by platform. */
 export const tiltDegrees = ({ x, y, z }) => toDegrees(Math.atan2(Math.hypot(x, y), Math.abs(z)));
+
+/** Where straight down lies in the back camera's frame, in focal lengths from its centre, with y down. */
+export function slopeOf({ x, y, z }) {
+  // For a phone that stands exactly upright, that is very far away rather than nowhere.
+  const depth = z || Number.EPSILON;
+  return { x: -x / depth, y: y / depth };
+}

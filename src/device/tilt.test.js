@@ -1,3 +1,4 @@
+import { slopeOf } from "./gravityVector";
 import { createTiltAnchor } from "./tiltAnchor";
 import { createTiltReadout } from "./tiltReadout";
 
@@ -103,4 +104,10 @@ describe("the anchor", () => {
       expect(reports[0].seconds).toBeGreaterThan(600);
     }
   });
+});
+
+test("straight down lies to the left when the phone's right edge is raised, and stays finite when it is upright", () => {
+  expect(slopeOf({ x: 1, y: 0, z: 2 }).x).toBe(-0.5);
+  expect(slopeOf({ x: -1, y: 0, z: -2 }).x).toBe(-0.5);
+  expect(Object.values(slopeOf({ x: 0, y: 1, z: 0 })).every(Number.isFinite)).toBe(true);
 });

@@ -9,7 +9,7 @@ const FORGETTING = 0.85;
 const HYSTERESIS_DEGREES = 0.3;
 const PAUSE_SECONDS = 0.25;
 
-/** Returns a function that takes each reading, and calls `onTilt` when the whole degrees to show have changed. */
+/** Returns a function that smooths each reading, and calls `onTilt` when the whole degrees to show have changed. */
 export function createTiltReadout(onTilt) {
   let quick, steady;
   let count = 0;
@@ -27,5 +27,6 @@ export function createTiltReadout(onTilt) {
       shown = { degrees: Math.round(tilt), seconds: reading.seconds };
       onTilt(shown.degrees);
     }
+    return steady;
   };
 }

@@ -40,3 +40,10 @@ test("reports one move for each anchoring, and none without", () => {
   watcher.setAnchored(true);
   expect(movesAfterResting(30, 31)).toBe(2);
 });
+
+test("the slope is level at first, and puts straight down low in the frame once the phone's top is raised", () => {
+  const watcher = watchTilt(events);
+  expect(watcher.slope()).toEqual({ x: expect.closeTo(0), y: expect.closeTo(0) });
+  double.rest(45, 1);
+  expect(watcher.slope()).toEqual({ x: expect.closeTo(0), y: expect.closeTo(1) });
+});
