@@ -79,6 +79,7 @@ describe("the worklet check", () => {
     `useDerivedValue(() => withSpring(safe(maths.safe(tools.safe(fromWorkletFile(Math.abs(1)))))));`,
     `Gesture.Pan().onEnd(() => scheduleOnRN(plain, 1));`,
     `useMoves({ onMove: safe }); useMoves({ onMove() { "worklet"; } });`,
+    `function useMode(mode) { const step = { safe }[mode]; useDerivedValue(() => step()); }`,
     `Gesture.Tap().onEnd(() => plain(1)).runOnJS(true);`,
     `function f(n, step, by = n) { "worklet"; const twice = (x) => 2 * x; return n && f(step(twice(by))); }`,
     `function useDrag(move) { const x = useSharedValue([]); useDerivedValue(() => move(x.get().map(safe))); }`,

@@ -63,6 +63,8 @@ export function createOriginFinder(platform) {
   function originOfExpression(path) {
     if (path.isFunction() || path.isObjectExpression()) return path;
     if (path.isIdentifier()) return originOfName(path);
+    // An entry picked from a table at run time is as unknowable as a parameter.
+    if (path.node.computed) return PARAMETER;
     if (path.node.object) return memberOf(originOf(path.get("object")), path.node.property.name);
     if (!path.isCallExpression()) return UNKNOWN;
     if (path.node.callee.name === "useCallback") return originOf(path.get("arguments.0"));
