@@ -1,6 +1,7 @@
 import { FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
 
 const { Clamp } = TileMode;
+const PREVIEW_SIDE = 1024;
 const CATMULL_ROM = [0, 0.5];
 
 /** The size of the cropped and turned picture in the source's pixels, not rounded. */
@@ -16,6 +17,10 @@ export function framedSize(source, edit, longSide) {
   const toPixels = (length) => Math.max(1, Math.round((length * longSide) / Math.max(width, height)));
   return { width: toPixels(width), height: toPixels(height) };
 }
+
+export const previewSize = (source, edit) => framedSize(source, edit, PREVIEW_SIDE);
+
+export const isPreview = ({ width, height }) => Math.max(width, height) === PREVIEW_SIDE;
 
 /** The source cropped, turned and mirrored to fill `size`, and sampled to suit a render of the size `output`. */
 export function framedShader(source, edit, size, output, temporary) {

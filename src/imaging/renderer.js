@@ -1,22 +1,12 @@
 import { AlphaType, ImageFormat, Skia } from "@shopify/react-native-skia";
-import { framedSize, ownLongSide } from "./framing";
-import { TILE } from "./gpu";
+import { framedSize, ownLongSide, previewSize } from "./framing";
+import { createLayers } from "./layers";
 import { withScope } from "./scope";
-import { createStages, PREVIEW_SIDE } from "./stages";
+import { createStageCache } from "./stageCache";
 
 const PENCIL_FILE_SIDE = 3072;
 const JPEG = { format: ImageFormat.JPEG, quality: 92, extension: "jpg" };
 const PNG = { format: ImageFormat.PNG, quality: 100, extension: "png" };
-
-function tilesOf({ width, height }) {
-  const tiles = [];
-  for (let y = 0; y < height; y += TILE) {
-    for (let x = 0; x < width; x += TILE) {
-      tiles.push({ x, y, width: Math.min(TILE, width - x), height: Math.min(TILE, height - y) });
-    }
-  }
-  return tiles;
-}
 
 function blankSheet({ width, height }) {
   const sheet = Skia.Surface.Make(width, height);
@@ -25,22 +15,14 @@ function blankSheet({ width, height }) {
 }
 
 export function createRenderer(source) {
-  const stages = createStages(source);
+  const cache = createStageCache();
+  const stepsFor = createLayers(source, cache.stage);
   let disposed = false;
-
-  const stepsFor = (edit, output) =>
-    tilesOf(output).map(
-      (tile) => (canvas) =>
-        withScope((temporary) => {
-          const texture = temporary((edit.pencil ? stages.sketchTile : stages.photoTile)(edit, output, tile));
-          canvas.drawImage(temporary(texture.makeNonTextureImage()), tile.x, tile.y);
-        }),
-    );
 
   return {
     preview: (edit) =>
       withScope((temporary) => {
-        const output = framedSize(source, edit, PREVIEW_SIDE);
+        const output = previewSize(source, edit);
         const sheet = temporary(blankSheet(output));
         stepsFor(edit, output).forEach((step) => step(sheet.getCanvas()));
         return sheet.makeImageSnapshot();
@@ -76,7 +58,7 @@ export function createRenderer(source) {
 
     dispose() {
       disposed = true;
-      stages.clear();
+      cache.clear();
     },
   };
 }

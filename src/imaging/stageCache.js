@@ -4,21 +4,21 @@ import { activateGpu } from "./gpu";
 export function createStageCache() {
   const entries = new Map();
 
-  function drop(name) {
+  function drop(compute) {
     activateGpu();
-    Object.values(entries.get(name)?.result ?? {}).forEach((value) => value.dispose?.());
-    entries.delete(name);
+    Object.values(entries.get(compute)?.result ?? {}).forEach((value) => value.dispose?.());
+    entries.delete(compute);
   }
 
   return {
     /** Makes `(edit) => result`, which calls `compute` only when one of the named settings has changed. */
-    stage: (name, settings, compute) => (edit) => {
+    stage: (settings, compute) => (edit) => {
       const key = JSON.stringify(settings.map((setting) => edit[setting]));
-      if (entries.get(name)?.key !== key) {
-        drop(name);
-        entries.set(name, { key, result: compute(edit) });
+      if (entries.get(compute)?.key !== key) {
+        drop(compute);
+        entries.set(compute, { key, result: compute(edit) });
       }
-      return entries.get(name).result;
+      return entries.get(compute).result;
     },
     clear: () => [...entries.keys()].forEach(drop),
   };

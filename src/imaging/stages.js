@@ -1,61 +1,45 @@
 import { adjustedShader } from "./adjust";
-import { framedShader, framedSize } from "./framing";
+import { framedShader, isPreview, previewSize } from "./framing";
 import { createPasses } from "./passes";
-import { analyseSketch, sketchShader } from "./pencil/sketch";
-import { createStageCache } from "./stageCache";
-
-export const PREVIEW_SIDE = 1024;
+import { analyseOutline, textureFor } from "./pencil/outline/analyseOutline";
+import { selectStrokes } from "./pencil/outline/selectStrokes";
+import { shapeStroke } from "./pencil/outline/shapeStroke";
+import { analyseSketch } from "./pencil/sketch";
+import { analyseTones } from "./pencil/tones";
 
 const FRAMING = ["crop", "rotation", "mirrored"];
-const PHOTO = [...FRAMING, "brightness", "contrast"];
+export const PHOTO = [...FRAMING, "brightness", "contrast"];
 
-/** The pipeline for one source picture. All analysis is at preview scale, and is kept until its settings change. */
-export function createStages(source) {
-  const { stage, clear } = createStageCache();
-  const passesFor = (edit) => createPasses(framedSize(source, edit, PREVIEW_SIDE));
+/** The analyses of one source picture, each as `(edit) => result`. All are at preview scale, whatever is rendered. */
+export function createStages(source, stage) {
+  const passesFor = (edit) => createPasses(previewSize(source, edit));
 
-  const framed = stage("framed", FRAMING, (edit) => {
+  const framed = stage(FRAMING, (edit) => {
     const { size, paintTile } = passesFor(edit);
-    return { image: paintTile((temporary) => framedShader(source, edit, size, size, temporary), size) };
+    return { image: paintTile((temporary) => framedShader(source, edit, size, size, temporary)) };
   });
 
-  const photo = stage("photo", PHOTO, (edit) => {
+  /** The edited photo as a shader. A larger render goes back to the source for its own pixels. */
+  function photoShader(edit, output, temporary) {
     const passes = passesFor(edit);
-    const { image } = framed(edit);
-    return { image: passes.paintTile((temporary) => adjustedShader(passes, image, edit, temporary), passes.size) };
+    const picture = isPreview(output) ? framed(edit).image : framedShader(source, edit, passes.size, output, temporary);
+    return adjustedShader(passes, picture, edit, temporary);
+  }
+
+  const photo = stage(PHOTO, (edit) => {
+    const { size, paintTile } = passesFor(edit);
+    return { image: paintTile((temporary) => photoShader(edit, size, temporary)) };
   });
 
-  const sketch = stage("sketch", [...PHOTO, "detail"], (edit) =>
-    analyseSketch(passesFor(edit), photo(edit).image, edit.detail),
+  const sketch = stage([...PHOTO, "detail"], (edit) => analyseSketch(passesFor(edit), photo(edit).image, edit.detail));
+  const tones = stage(PHOTO, (edit) => analyseTones(passesFor(edit), photo(edit).image));
+  const curves = stage([...PHOTO, "texture"], (edit) =>
+    analyseOutline(passesFor(edit), photo(edit).image, edit.texture),
   );
+  const outline = (edit) => curves({ ...edit, texture: textureFor(edit.detail) });
+  const strokes = stage([...PHOTO, "detail"], (edit) => ({
+    spines: selectStrokes(outline(edit).curves, previewSize(source, edit), edit.detail).map(shapeStroke),
+  }));
 
-  const isPreview = (output) => Math.max(output.width, output.height) === PREVIEW_SIDE;
-
-  function photoTile(edit, output, tile) {
-    const passes = passesFor(edit);
-    const picture = isPreview(output) && framed(edit).image;
-    return passes.paintTile(
-      (temporary) =>
-        adjustedShader(passes, picture || framedShader(source, edit, passes.size, output, temporary), edit, temporary),
-      output,
-      tile,
-    );
-  }
-
-  function sketchTile(edit, output, tile) {
-    const passes = passesFor(edit);
-    const analysis = sketch(edit);
-    return passes.paintTile(
-      (temporary) => {
-        const picture = isPreview(output)
-          ? photo(edit).image
-          : adjustedShader(passes, framedShader(source, edit, passes.size, output, temporary), edit, temporary);
-        return sketchShader(passes, picture, analysis, edit.strength, temporary);
-      },
-      output,
-      tile,
-    );
-  }
-
-  return { photoTile, sketchTile, clear };
+  return { passesFor, photoShader, photo, sketch, tones, outline, strokes };
 }

@@ -3,38 +3,46 @@ import { withScope } from "../scope";
 import { defineShader } from "../shader";
 import { emptyHistogram, percentile } from "./histogram";
 
-// How much darker than its surroundings a spot is, with single-pixel grain averaged away.
-const DIP = `
+// The dodge divides by the surrounding grey. This keeps the quotient calm where that is nearly black.
+const BLACK_GUARD = 0.05;
+const GUARD = `const float BLACK_GUARD = ${BLACK_GUARD};`;
+
+// How much darker a spot is than its surroundings, as a share of them; the size of that swing; the surroundings' grey.
+const DIPS = defineShader(`${GUARD}
 uniform shader photo;
-uniform shader blurred;
-const float BLACK_GUARD = 0.06;
+uniform shader context;
 
-float dipAt(float2 p, float around) {
-  float3 sum = photo.eval(p + float2(0.6, 0.3)).rgb + photo.eval(p - float2(0.6, 0.3)).rgb;
-  sum += photo.eval(p + float2(-0.3, 0.6)).rgb + photo.eval(p - float2(-0.3, 0.6)).rgb;
-  return around - greyOf(sum) / 4.0;
-}`;
-
-// Square roots keep small values apart in eight bits.
-const SURVEY = defineShader(`${DIP}
 half4 main(float2 p) {
-  float around = greyOf(blurred.eval(p).rgb);
-  float dip = abs(dipAt(p, around));
-  return half4(sqrt(float3(dip, dip / (around + BLACK_GUARD), around)), 1.0);
+  float around = greyOf(context.eval(p).rgb);
+  float dip = (around - greyOf(photo.eval(p).rgb)) / (around + BLACK_GUARD);
+  // A glint counts for little, or it would dim the eye around it.
+  float swing = dip > 0.0 ? dip : -dip / (1.0 - 6.0 * dip);
+  return half4(128.0 / 255.0 + dip, sqrt(swing), sqrt(around), 1.0);
 }`);
 
-const GUIDE = defineShader(`${DIP}
+// A dip that goes on in some direction is a line. One that does not is grain, and gets little or no ink.
+const GUIDE = defineShader(`${GUARD}
+uniform shader dips;
 uniform shader activity;
 uniform float4 noise;
 uniform float level;
+uniform float fineness;
+
+float dipAlong(float2 p, float2 way) {
+  return dips.eval(p + way).r + dips.eval(p - way).r + dips.eval(p + 2.2 * way).r + dips.eval(p - 2.2 * way).r;
+}
 
 half4 main(float2 p) {
-  float around = greyOf(blurred.eval(p).rgb);
-  float4 bands = saturate(1.0 - abs(clamp(4.0 * sqrt(around) - 0.5, 0.0, 3.0) - float4(0, 1, 2, 3)));
+  float3 here = dips.eval(p).rgb;
+  float straight = max(dipAlong(p, float2(3.0, 0.0)), dipAlong(p, float2(0.0, 3.0)));
+  float slanted = max(dipAlong(p, float2(2.1, 2.1)), dipAlong(p, float2(2.1, -2.1)));
+  float line = (here.r + max(straight, slanted)) / 5.0 - 128.0 / 255.0;
+
+  float4 bands = saturate(1.0 - abs(clamp(4.0 * here.b - 0.5, 0.0, 3.0) - float4(0, 1, 2, 3)));
   float grain = dot(noise, bands);
-  float gate = smoothstep(1.4 * grain, 3.4 * grain, dipAt(p, around));
-  float2 busy = activity.eval(p).rg;
-  float fullInk = 0.5 * level * (around + BLACK_GUARD) + 3.5 * busy.r * busy.r;
+  float busy = pow(activity.eval(p).g, 2.0);
+  float gate = smoothstep(0.4 * grain, 1.9 * grain + 1.3 * busy, line);
+  float fullInk = fineness * (0.2 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
   return half4(gate, sqrt(fullInk), 0.0, 1.0);
 }`);
 
@@ -50,37 +58,46 @@ half4 main(float2 p) {
   float dip = max(around - greyOf(photo.eval(p).rgb), 0.0);
   float dodge = dip / max(around, 0.002);
   float2 local = guide.eval(p).rg;
-  float pressure = gain * dip / max(local.g * local.g, 0.002);
-  float levelled = local.r * (1.0 - exp(-1.5 * pressure * pressure));
+  float pressure = gain * local.r * dip / max(local.g * local.g, 0.004);
+  float levelled = 1.0 - exp(-2.0 * pressure * pressure / (pressure + 0.4));
   return half4(0.0, 0.0, 0.0, mix(dodge, levelled, levelling));
 }`);
 
 const NOISE_BANDS = 4;
-const [LEAST_NOISE, MOST_NOISE] = [0.5 / 255, 4.5 / 255];
-const LEAST_LEVEL = 0.03;
+const LEAST_NOISE = 0.4 / 255;
+const MOST_NOISE = 4.5 / 255;
+const LEAST_LEVEL = 0.04;
+const LEAST_CONTEXT = 3;
 
-/** The picture's noise in four bands of lightness, and the ink of its stronger lines. */
-function measure(survey) {
-  const dips = Array.from({ length: NOISE_BANDS }, emptyHistogram);
-  const inks = emptyHistogram();
-  for (let at = 0; at < survey.length; at += 4) {
-    dips[(survey[at + 2] * NOISE_BANDS) >> 8][survey[at]]++;
-    inks[survey[at + 1]]++;
+/** The picture's noise in four bands of lightness, and the dip of its stronger lines. */
+function measure(samples) {
+  const bands = Array.from({ length: NOISE_BANDS }, emptyHistogram);
+  const all = emptyHistogram();
+  for (let at = 0; at < samples.length; at += 4) {
+    bands[(samples[at + 2] * NOISE_BANDS) >> 8][samples[at + 1]]++;
+    all[samples[at + 1]]++;
   }
-  const deviation = (band) => 1.48 * percentile(band, 0.5) ** 2;
-  return {
-    noise: dips.map((band) => Math.min(Math.max(deviation(band), LEAST_NOISE), MOST_NOISE)),
-    level: Math.max(percentile(inks, 0.9) ** 2, LEAST_LEVEL),
-  };
+  const noise = bands.map((band, index) => {
+    const divisor = ((index + 0.5) / NOISE_BANDS) ** 2 + BLACK_GUARD;
+    const deviation = 1.48 * percentile(band, 0.5) ** 2;
+    return Math.min(Math.max(deviation, LEAST_NOISE / divisor), MOST_NOISE / divisor);
+  });
+  return { noise, level: Math.max(percentile(all, 0.9) ** 2, LEAST_LEVEL) };
 }
 
 export function analyseSketch(passes, photo, detail) {
   const radius = 1 + (100 - detail) / 10;
+  const contextRadius = Math.max(radius, LEAST_CONTEXT);
   const blurred = passes.blur(photo, radius);
   return withScope((temporary) => {
-    const survey = temporary(passes.shade(SURVEY, { photo, blurred }, 5));
-    const activity = temporary(passes.blur(survey, 4 + 1.5 * radius));
-    return { blurred, guide: passes.shade(GUIDE, { photo, blurred, activity, ...measure(readTexture(survey)) }) };
+    const { shade, blur, shrink } = passes.within(temporary);
+    const context = radius < contextRadius ? blur(shrink(photo, 2), contextRadius) : blurred;
+    const dips = shade(DIPS, { photo, context }, 2);
+    const activity = blur(shrink(dips, 4), 3 + 1.3 * contextRadius);
+    // At a sixth of the size each sample lands on one pixel of the half-size map, so noise is not averaged away.
+    const levels = measure(readTexture(shrink(dips, 6)));
+    const fineness = radius / contextRadius;
+    return { blurred, guide: passes.shade(GUIDE, { dips, activity, fineness, ...levels }, 2) };
   });
 }
 

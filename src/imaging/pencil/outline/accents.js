@@ -1,0 +1,61 @@
+// Accents are the small dark shapes that a stroke cannot describe and a likeness needs: pupils, lashes, nostrils.
+import { defineShader } from "../../shader";
+import { FLOW } from "./flow";
+
+const KNOTS = defineShader(`${FLOW}
+half4 main(float2 p) {
+  return half4(2.0 * knotOf(flow.eval(p).rgb), 0.0, 0.0, 1.0);
+}`);
+
+// A spot is a knot of edges with calm around it. Its rim is the lightness that encloses it in every direction, which
+// the corner of a large dark shape lacks.
+const SPOTS = defineShader(`
+uniform shader knots;
+uniform shader soft;
+uniform float2 size;
+
+half4 main(float2 p) {
+  float around = 0.0;
+  float rim = 1.0;
+  float2 way = float2(1.0, 0.0);
+  for (int i = 0; i < 8; i++) {
+    around += sqrt(knots.eval(p + 36.0 * way).r) / 8.0;
+    rim = min(rim, max(soft.eval(p + 10.0 * way).r, soft.eval(p + 22.0 * way).r));
+    way = 0.7071 * float2(way.x - way.y, way.x + way.y);
+  }
+  float2 off = 2.0 * p / size - 1.0;
+  return half4(0.25 * knots.eval(p).r / (around * around + 0.08) * exp(-0.4 * dot(off, off)), rim, 0.0, 1.0);
+}`);
+
+const DEPTHS = defineShader(`
+uniform shader sharp;
+uniform shader soft;
+uniform shader spots;
+
+half4 main(float2 p) {
+  float2 spot = spots.eval(p).rg;
+  float depth = min(mix(soft.eval(p).r, spot.g, 0.35), spot.g - 0.03) - sharp.eval(p).r;
+  return half4(0.25 + 4.0 * depth, spot.r, 0.0, 1.0);
+}`);
+
+const INK = defineShader(`
+uniform shader accents;
+uniform float leastSpot;
+uniform float pixel;
+
+half4 main(float2 p) {
+  float2 accent = accents.eval(p).rg;
+  float depth = (accent.r - 0.25) * smoothstep(leastSpot, 2.0 * leastSpot, accent.g);
+  float softness = 0.02 + 0.05 * pixel;
+  return half4(0.0, 0.0, 0.0, 0.9 * smoothstep(0.17 - softness, 0.17 + softness, depth));
+}`);
+
+/** The map that `accentShader` inks. The caller owns it. */
+export function findAccents(passes, { sharp, soft, broadEdges }, temporary) {
+  const { shade, blur } = passes.within(temporary);
+  const spots = shade(SPOTS, { knots: blur(shade(KNOTS, { flow: broadEdges }, 4), 4), soft }, 4);
+  return passes.shade(DEPTHS, { sharp, soft, spots });
+}
+
+export const accentShader = (passes, { accents, detail, pixel }, temporary) =>
+  passes.bind(INK, { accents, pixel, leastSpot: 0.19 * 2 ** ((50 - detail) / 45) }, temporary);
