@@ -4,6 +4,8 @@ import { DEFAULT_EDIT } from "../../src/imaging/editSettings";
 import { createRenderer } from "../../src/imaging/renderer";
 
 export { createRenderer, DEFAULT_EDIT };
+export { measureMemory, timePreviews } from "./probes.mjs";
+export { paintScene } from "./scene.mjs";
 
 const IMPORTED_SIDE = 4096;
 

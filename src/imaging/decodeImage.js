@@ -4,7 +4,8 @@ import { UserError } from "../utils/userError";
 const ONE_PIXEL = { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
 
 export function decodeImage(bytes) {
-  const data = Skia.Data.fromBytes(bytes);
+  // Copied, since on phones Skia reads the whole buffer behind a view.
+  const data = Skia.Data.fromBytes(new Uint8Array(bytes));
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   // Skia has read only the header so far. A damaged body shows when a pixel is asked for.

@@ -12,7 +12,7 @@ export function activateGpu() {
   surface?.flush();
 }
 
-/** Returns what `draw(canvas, paint, temporary)` puts in an area of at most TILE × TILE, as a texture. */
+/** Returns what `draw(canvas, paint)` puts in an area of at most TILE × TILE, as a texture. */
 export function drawTexture({ width, height }, draw) {
   const canvas = sharedSurface().getCanvas();
   const area = Skia.XYWHRect(0, 0, width, height);
@@ -23,12 +23,11 @@ export function drawTexture({ width, height }, draw) {
       paint.setBlendMode(BlendMode.Src);
       paint.setAntiAlias(false);
       canvas.clipRect(area, ClipOp.Intersect, false);
-      draw(canvas, paint, temporary);
+      draw(canvas, paint);
     });
   } finally {
     canvas.restoreToCount(saved);
   }
-  surface.flush();
   return surface.makeImageSnapshot(area);
 }
 

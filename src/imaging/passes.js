@@ -1,4 +1,5 @@
 import { FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
+import { gaussian } from "./gaussian";
 import { drawTexture } from "./gpu";
 import { withScope } from "./scope";
 
@@ -23,32 +24,44 @@ export function createPasses(size) {
     return temporary(shader({ size: [size.width, size.height], ...values }, toChild));
   }
 
-  /** A texture of one `tile` of the picture at the size `output`, painted by `makeShader(temporary)`. */
-  function paintTile(makeShader, output = size, tile = { x: 0, y: 0, ...output }) {
-    return withScope((temporary) => {
-      // Made first, since making it may run other passes on the same surface.
+  /** A texture of one `tile` of the picture at the size `output`, or of all of it. `draw` must run no other pass. */
+  function drawTile(output, tile, draw) {
+    const { x, y, ...area } = tile ?? { x: 0, y: 0, ...output };
+    return drawTexture(area, (canvas, paint) => {
+      canvas.translate(-x, -y);
+      canvas.scale(output.width / size.width, output.height / size.height);
+      draw(canvas, paint);
+    });
+  }
+
+  /** A texture of the whole picture, painted by `makeShader(temporary)`. */
+  const paintAt = (output, makeShader) =>
+    withScope((temporary) => {
       const shader = makeShader(temporary);
-      return drawTexture(tile, (canvas, paint) => {
-        canvas.translate(-tile.x, -tile.y);
-        canvas.scale(output.width / size.width, output.height / size.height);
+      return drawTile(output, null, (canvas, paint) => {
         paint.setShader(shader);
         canvas.drawPaint(paint);
       });
     });
-  }
 
-  const shade = (shader, values, factor = 1) =>
-    paintTile((temporary) => bind(shader, values, temporary), reducedBy(factor));
+  const fill = (makeShader, factor = 1) => paintAt(reducedBy(factor), makeShader);
 
-  const shrink = (image, factor) => paintTile((temporary) => stretch(image, temporary), reducedBy(factor));
+  const shade = (shader, values, factor = 1) => fill((temporary) => bind(shader, values, temporary), factor);
+
+  const shrink = (image, factor) => fill((temporary) => stretch(image, temporary), factor);
 
   /** A Gaussian blur at the image's own resolution. */
   function blur(image, sigma) {
-    const [width, height] = [image.width(), image.height()];
-    const [sigmaX, sigmaY] = [(sigma * width) / size.width, (sigma * height) / size.height];
-    return drawTexture({ width, height }, (canvas, paint, temporary) => {
-      paint.setImageFilter(temporary(Skia.ImageFilter.MakeBlur(sigmaX, sigmaY, Clamp, null)));
-      canvas.drawImage(image, 0, 0, paint);
+    const output = { width: image.width(), height: image.height() };
+    const texel = { x: size.width / output.width, y: size.height / output.height };
+    const along = (input, texels, way) =>
+      paintAt(output, (temporary) => {
+        const { shader, uniforms } = gaussian(texels, way);
+        return bind(shader, { image: input, ...uniforms }, temporary);
+      });
+    return withScope((temporary) => {
+      const across = temporary(along(image, Math.min(sigma / texel.x, output.width), [texel.x, 0]));
+      return along(across, Math.min(sigma / texel.y, output.height), [0, texel.y]);
     });
   }
 
@@ -59,5 +72,5 @@ export function createPasses(size) {
     blur: (...pass) => temporary(blur(...pass)),
   });
 
-  return { size, bind, paintTile, shade, blur, within };
+  return { size, stretch, bind, drawTile, fill, shade, blur, within };
 }

@@ -1,58 +1,60 @@
-import { AlphaType, ImageFormat, Skia } from "@shopify/react-native-skia";
+import { AlphaType } from "@shopify/react-native-skia";
 import { framedSize, ownLongSide, previewSize } from "./framing";
+import { TILE } from "./gpu";
 import { createLayers } from "./layers";
 import { withScope } from "./scope";
+import { createInkSheet, createPhotoSheet } from "./sheets";
 import { createStageCache } from "./stageCache";
 
 const PENCIL_FILE_SIDE = 3072;
-const JPEG = { format: ImageFormat.JPEG, quality: 92, extension: "jpg" };
-const PNG = { format: ImageFormat.PNG, quality: 100, extension: "png" };
+const PROGRESS_BEFORE_ENCODING = 0.8;
 
-function blankSheet({ width, height }) {
-  const sheet = Skia.Surface.Make(width, height);
-  sheet.getCanvas().clear(Skia.Color("transparent"));
-  return sheet;
+function tilesOf({ width, height }) {
+  const tiles = [];
+  for (let y = 0; y < height; y += TILE) {
+    for (let x = 0; x < width; x += TILE) {
+      tiles.push({ x, y, width: Math.min(TILE, width - x), height: Math.min(TILE, height - y) });
+    }
+  }
+  return tiles;
 }
 
+/** Renders edits of `source`, which stays the caller's. Pencil comes out as black ink on a clear ground. */
 export function createRenderer(source) {
   const cache = createStageCache();
-  const stepsFor = createLayers(source, cache.stage);
+  const drawTile = createLayers(source, cache.stage);
   let disposed = false;
 
   return {
+    /** A new image with its long side at 1024 px, safe to show on any thread. The caller disposes of it. */
     preview: (edit) =>
-      withScope((temporary) => {
-        const output = previewSize(source, edit);
-        const sheet = temporary(blankSheet(output));
-        stepsFor(edit, output).forEach((step) => step(sheet.getCanvas()));
-        return sheet.makeImageSnapshot();
-      }),
+      withScope((temporary) => temporary(drawTile(edit, previewSize(source, edit))).makeNonTextureImage()),
 
+    /** Rejects with an AbortError once `signal` is aborted or the renderer is disposed of. */
     async renderFile(edit, { onProgress, signal, longSide } = {}) {
-      const ownSide = Math.min(ownLongSide(source, edit), longSide ?? Infinity);
-      const output = framedSize(source, edit, edit.pencil ? (longSide ?? PENCIL_FILE_SIDE) : ownSide);
-      const isOpaque = !edit.pencil && source.getImageInfo().alphaType === AlphaType.Opaque;
-      const { format, quality, extension } = isOpaque ? JPEG : PNG;
-      const steps = stepsFor(edit, output);
-
       async function pauseAt(progress) {
         onProgress?.(progress);
-        await new Promise((resolve) => setTimeout(resolve));
+        await new Promise((resolve) => setTimeout(resolve, 0));
         if (disposed || signal?.aborted) throw Object.assign(new Error("Render cancelled"), { name: "AbortError" });
       }
 
-      const sheet = blankSheet(output);
+      const photoSide = Math.min(ownLongSide(source, edit), longSide ?? Infinity);
+      const output = framedSize(source, edit, edit.pencil ? (longSide ?? PENCIL_FILE_SIDE) : photoSide);
+      const tiles = tilesOf(output);
+      const sheet = edit.pencil
+        ? createInkSheet(output)
+        : createPhotoSheet(output, source.getImageInfo().alphaType === AlphaType.Opaque);
       try {
-        for (const [index, step] of steps.entries()) {
-          await pauseAt((0.8 * index) / steps.length);
-          step(sheet.getCanvas());
+        for (const [index, tile] of tiles.entries()) {
+          await pauseAt((PROGRESS_BEFORE_ENCODING * index) / tiles.length);
+          withScope((temporary) => sheet.add(temporary(drawTile(edit, output, tile)), tile));
         }
-        await pauseAt(0.8);
-        const bytes = withScope((temporary) => temporary(sheet.makeImageSnapshot()).encodeToBytes(format, quality));
+        await pauseAt(PROGRESS_BEFORE_ENCODING);
+        const bytes = sheet.encode();
         onProgress?.(1);
-        return { bytes, extension, ...output };
+        return { bytes, extension: sheet.extension, ...output };
       } finally {
-        sheet.dispose();
+        sheet.dispose?.();
       }
     },
 

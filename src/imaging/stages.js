@@ -4,6 +4,7 @@ import { createPasses } from "./passes";
 import { analyseOutline, textureFor } from "./pencil/outline/analyseOutline";
 import { selectStrokes } from "./pencil/outline/selectStrokes";
 import { shapeStroke } from "./pencil/outline/shapeStroke";
+import { strokePath } from "./pencil/outline/strokePath";
 import { analyseSketch } from "./pencil/sketch";
 import { analyseTones } from "./pencil/tones";
 
@@ -15,8 +16,8 @@ export function createStages(source, stage) {
   const passesFor = (edit) => createPasses(previewSize(source, edit));
 
   const framed = stage(FRAMING, (edit) => {
-    const { size, paintTile } = passesFor(edit);
-    return { image: paintTile((temporary) => framedShader(source, edit, size, size, temporary)) };
+    const { size, fill } = passesFor(edit);
+    return { image: fill((temporary) => framedShader(source, edit, size, size, temporary)) };
   });
 
   /** The edited photo as a shader. A larger render goes back to the source for its own pixels. */
@@ -27,8 +28,8 @@ export function createStages(source, stage) {
   }
 
   const photo = stage(PHOTO, (edit) => {
-    const { size, paintTile } = passesFor(edit);
-    return { image: paintTile((temporary) => photoShader(edit, size, temporary)) };
+    const { size, fill } = passesFor(edit);
+    return { image: fill((temporary) => photoShader(edit, size, temporary)) };
   });
 
   const sketch = stage([...PHOTO, "detail"], (edit) => analyseSketch(passesFor(edit), photo(edit).image, edit.detail));
@@ -40,6 +41,9 @@ export function createStages(source, stage) {
   const strokes = stage([...PHOTO, "detail"], (edit) => ({
     spines: selectStrokes(outline(edit).curves, previewSize(source, edit), edit.detail).map(shapeStroke),
   }));
+  const ink = stage([...PHOTO, "detail", "strength"], (edit) => ({
+    path: strokePath(strokes(edit).spines, edit.strength),
+  }));
 
-  return { passesFor, photoShader, photo, sketch, tones, outline, strokes };
+  return { passesFor, photoShader, photo, sketch, tones, outline, strokePath: ink };
 }

@@ -28,20 +28,25 @@ uniform float4 noise;
 uniform float level;
 uniform float fineness;
 
-float dipAlong(float2 p, float2 way) {
-  return dips.eval(p + way).r + dips.eval(p - way).r + dips.eval(p + 2.2 * way).r + dips.eval(p - 2.2 * way).r;
+float4 dipsAlong(float2 p, float2 way) {
+  return float4(dips.eval(p + way).r, dips.eval(p - way).r, dips.eval(p + 2.2 * way).r, dips.eval(p - 2.2 * way).r);
 }
 
 half4 main(float2 p) {
   float3 here = dips.eval(p).rgb;
-  float straight = max(dipAlong(p, float2(3.0, 0.0)), dipAlong(p, float2(0.0, 3.0)));
-  float slanted = max(dipAlong(p, float2(2.1, 2.1)), dipAlong(p, float2(2.1, -2.1)));
-  float line = (here.r + max(straight, slanted)) / 5.0 - 128.0 / 255.0;
+  float4x4 star = float4x4(dipsAlong(p, float2(3.0, 0.0)), dipsAlong(p, float2(0.0, 3.0)),
+                           dipsAlong(p, float2(2.1, 2.1)), dipsAlong(p, float2(2.1, -2.1)));
+  float4 sums = float4(1.0) * star;
+  float line = (here.r + max(max(sums.x, sums.y), max(sums.z, sums.w))) / 5.0 - 128.0 / 255.0;
+  float4 lows = min(min(star[0], star[1]), min(star[2], star[3]));
+  float lightest = min(min(lows.x, lows.y), min(lows.z, lows.w)) - 128.0 / 255.0;
 
   float4 bands = saturate(1.0 - abs(clamp(4.0 * here.b - 0.5, 0.0, 3.0) - float4(0, 1, 2, 3)));
   float grain = dot(noise, bands);
   float busy = pow(activity.eval(p).g, 2.0);
   float gate = smoothstep(0.4 * grain, 1.9 * grain + 1.3 * busy, line);
+  // Beside a very hard edge the dodge leaves a broad band. Only its part within reach of the light side is inked.
+  gate *= 1.0 - smoothstep(0.05, 0.12, busy) * (1.0 - smoothstep(0.0, 0.08, -lightest));
   float fullInk = fineness * (0.2 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
   return half4(gate, sqrt(fullInk), 0.0, 1.0);
 }`);
@@ -58,7 +63,7 @@ half4 main(float2 p) {
   float dip = max(around - greyOf(photo.eval(p).rgb), 0.0);
   float dodge = dip / max(around, 0.002);
   float2 local = guide.eval(p).rg;
-  float pressure = gain * local.r * dip / max(local.g * local.g, 0.004);
+  float pressure = gain * local.r * max(dip - 0.005 * around, 0.0) / max(local.g * local.g, 0.004);
   float levelled = 1.0 - exp(-2.0 * pressure * pressure / (pressure + 0.4));
   return half4(0.0, 0.0, 0.0, mix(dodge, levelled, levelling));
 }`);
@@ -66,7 +71,7 @@ half4 main(float2 p) {
 const NOISE_BANDS = 4;
 const LEAST_NOISE = 0.4 / 255;
 const MOST_NOISE = 4.5 / 255;
-const LEAST_LEVEL = 0.04;
+const LEAST_LEVEL = 0.06;
 const LEAST_CONTEXT = 3;
 
 /** The picture's noise in four bands of lightness, and the dip of its stronger lines. */
@@ -88,10 +93,12 @@ function measure(samples) {
 export function analyseSketch(passes, photo, detail) {
   const radius = 1 + (100 - detail) / 10;
   const contextRadius = Math.max(radius, LEAST_CONTEXT);
-  const blurred = passes.blur(photo, radius);
   return withScope((temporary) => {
     const { shade, blur, shrink } = passes.within(temporary);
-    const context = radius < contextRadius ? blur(shrink(photo, 2), contextRadius) : blurred;
+    // Halving the photo and enlarging the result blur it too, by a variance of about 1.
+    const context = passes.blur(shrink(photo, 2), Math.sqrt(contextRadius ** 2 - 1));
+    const blurred = radius < contextRadius ? passes.blur(photo, radius) : context;
+    if (blurred !== context) temporary(context);
     const dips = shade(DIPS, { photo, context }, 2);
     const activity = blur(shrink(dips, 4), 3 + 1.3 * contextRadius);
     // At a sixth of the size each sample lands on one pixel of the half-size map, so noise is not averaged away.

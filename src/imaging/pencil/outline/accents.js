@@ -4,7 +4,8 @@ import { FLOW } from "./flow";
 
 const KNOTS = defineShader(`${FLOW}
 half4 main(float2 p) {
-  return half4(2.0 * knotOf(flow.eval(p).rgb), 0.0, 0.0, 1.0);
+  float3 texel = flow.eval(p).rgb;
+  return half4(2.0 * knotOf(texel), texel.b, 0.0, 1.0);
 }`);
 
 // A spot is a knot of edges with calm around it. Its rim is the lightness that encloses it in every direction, which
@@ -24,7 +25,9 @@ half4 main(float2 p) {
     way = 0.7071 * float2(way.x - way.y, way.x + way.y);
   }
   float2 off = 2.0 * p / size - 1.0;
-  return half4(0.25 * knots.eval(p).r / (around * around + 0.08) * exp(-0.4 * dot(off, off)), rim, 0.0, 1.0);
+  float2 knot = knots.eval(p).rg;
+  float tangle = knot.r * smoothstep(0.45, 0.95, knot.r / (knot.g + 0.01));
+  return half4(0.25 * tangle / (around * around + 0.08) * exp(-0.4 * dot(off, off)), rim, 0.0, 1.0);
 }`);
 
 const DEPTHS = defineShader(`

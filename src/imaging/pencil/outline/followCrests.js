@@ -1,6 +1,7 @@
 export const STEP = 2;
 
-const SEED_SPACING = 3;
+const SEED_SPACING = 8;
+const GOLDEN_RATIO = 1.618034;
 const LEAST_SEED_HEIGHT = 25;
 const LEAST_HEIGHT = 14;
 // A curve does not run on to a much lower crest, which is a neighbour rather than its continuation.
@@ -21,8 +22,10 @@ const pointAt = (x, y) => ({ x, y, salience: 0, crispness: 0, depth: 0 });
 /** Pixels of a sparse lattice that lie on a crest, highest first. */
 function findSeeds(bytes, { width, height }) {
   const byHeight = Array.from({ length: 256 }, () => []);
-  for (let y = 0; y < height; y += SEED_SPACING) {
-    for (let pixel = y * width, end = pixel + width; pixel < end; pixel += SEED_SPACING) {
+  for (let y = 0; y < height; y++) {
+    // Rows start at offsets that never repeat in step, so no straight line can slip between the seeds.
+    const first = y * width + (Math.floor(y * GOLDEN_RATIO * SEED_SPACING) % SEED_SPACING);
+    for (let pixel = first, end = (y + 1) * width; pixel < end; pixel += SEED_SPACING) {
       if (bytes[4 * pixel + 2] >= LEAST_SEED_HEIGHT) byHeight[bytes[4 * pixel + 2]].push(pixel);
     }
   }

@@ -1,5 +1,6 @@
 const CELL = 4;
 const SEARCH = 4;
+const BORDER = 4;
 
 /** Remembers where strokes have been drawn, to one point a cell. */
 export function createInkGrid({ width, height }) {
@@ -13,11 +14,13 @@ export function createInkGrid({ width, height }) {
       cells[cellOf(point.x, point.y)] = point;
     },
 
-    /** Whether there is ink at the offset (dx, dy) from a point, or at the opposite one. */
-    flanks: ({ x, y }, dx, dy) => Boolean(cells[cellOf(x + dx, y + dy)] || cells[cellOf(x - dx, y - dy)]),
+    /** The inked point at the offset (dx, dy) from a point or at the opposite one, or null. */
+    beside: ({ x, y }, dx, dy) => cells[cellOf(x + dx, y + dy)] ?? cells[cellOf(x - dx, y - dy)],
 
     /** The inked point that a stroke running from `before` to `end` would meet within `reach`, or null. */
     meeting(before, end, reach) {
+      // A stroke that runs off the picture has no loose end either.
+      if (Math.min(end.x, end.y, width - end.x, height - end.y) < BORDER) return end;
       const length = Math.hypot(end.x - before.x, end.y - before.y) || 1;
       const dx = (end.x - before.x) / length;
       const dy = (end.y - before.y) / length;

@@ -13,6 +13,16 @@ half4 main(float2 p) {
   return half4(log(1.0 + grey / toe) / log(1.0 + 1.0 / toe), 0.5 + float2(0.75, 0.6) * hue / (1.0 + abs(hue)), 1.0);
 }`);
 
+// Close to a Gaussian of one pixel, in one pass instead of two.
+const SOFTEN = defineShader(`
+uniform shader raw;
+
+half4 main(float2 p) {
+  float4 ring = raw.eval(p + float2(1.35, 0.55)) + raw.eval(p - float2(1.35, 0.55));
+  ring += raw.eval(p + float2(-0.55, 1.35)) + raw.eval(p - float2(-0.55, 1.35));
+  return 0.12 * raw.eval(p) + 0.22 * ring;
+}`);
+
 /** The grey below which the logarithm flattens. It is lower for a low-key picture, whose subject lies down there. */
 function toeOf(pixels) {
   let sum = 0;
@@ -25,7 +35,7 @@ function toeOf(pixels) {
 /** The photo in that colour space, at four degrees of blur. */
 export function perceive({ shade, blur, shrink }, photo) {
   const raw = shade(LAB, { photo, toe: toeOf(readTexture(shrink(photo, 16))) });
-  const sharp = blur(raw, 1.2);
+  const sharp = shade(SOFTEN, { raw });
   const soft = blur(shrink(sharp, 2), 3.6);
   return { raw, sharp, soft, coarse: blur(shrink(soft, 4), 8) };
 }

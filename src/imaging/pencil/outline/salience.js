@@ -48,7 +48,11 @@ half4 main(float2 p) {
   float contour = strength + colourChange + grainChange + isolation + shapeliness - 0.7 * dot(off, off) + 5.65;
 
   float crispness = 2.0 * log(line.g + 0.01) - 0.7 * calmerSide - 0.6 * clutter - 0.4 * dot(off, off) + 0.45;
-  return half4(0.5 + float2(contour, crispness) / ${SCORE_RANGE}.0, line.g, 1.0);
+  // A faint crest beside a far higher one is that one's echo.
+  float rival = max(energy.eval(p + 7.0 * n).r, energy.eval(p - 7.0 * n).r);
+  rival = max(rival, max(energy.eval(p + 12.0 * n).r, energy.eval(p - 12.0 * n).r));
+  float echo = 6.0 * smoothstep(1.7, 3.2, rival / (line.r + 0.01));
+  return half4(0.5 + (float2(contour, crispness) - echo) / ${SCORE_RANGE}.0, line.g, 1.0);
 }`);
 
 /** A half-size map of how much a line at each spot deserves to be drawn. Read it with `rateCurve`. */

@@ -8,21 +8,27 @@ const WORST_GAIN = -1.2;
 const BEST_GAIN = 3;
 const LONGEST_JOIN = 16;
 // Two strokes this close together are traced as one, so the weaker is left out.
-const CROWDED_DISTANCES = [3, 6];
+const CROWDED_DISTANCES = [2, 5.5];
 const CROWDED_GAIN = -0.4;
+const JUNCTION_GAIN = 0.6;
 
-function isCrowded(points, index, ink) {
-  // An end may come close to another stroke: that is a junction.
-  if (index < 3 || index >= points.length - 3) return false;
-  const acrossX = (points[index - 1].y - points[index + 1].y) / (2 * STEP);
-  const acrossY = (points[index + 1].x - points[index - 1].x) / (2 * STEP);
-  return CROWDED_DISTANCES.some((distance) => ink.flanks(points[index], distance * acrossX, distance * acrossY));
+/** The most that a point can gain, given the strokes already beside it. */
+function gainLimit(points, index, ink) {
+  const point = points[index];
+  const before = points[Math.max(index - 1, 0)];
+  const after = points[Math.min(index + 1, points.length - 1)];
+  const acrossX = (before.y - after.y) / (2 * STEP);
+  const acrossY = (after.x - before.x) / (2 * STEP);
+  const inkAt = (distance) => ink.beside(point, distance * acrossX, distance * acrossY);
+  if (!CROWDED_DISTANCES.some(inkAt)) return BEST_GAIN;
+  // An end may come close to another stroke, which is a junction, but earns little by it.
+  return index < 3 || index >= points.length - 3 ? JUNCTION_GAIN : CROWDED_GAIN;
 }
 
 function strokesOf(points, threshold, ink) {
   const gains = points.map(({ salience }, index) => {
     const gain = Math.max(salience - threshold, WORST_GAIN);
-    return Math.min(gain, gain > CROWDED_GAIN && isCrowded(points, index, ink) ? CROWDED_GAIN : BEST_GAIN);
+    return gain > CROWDED_GAIN ? Math.min(gain, gainLimit(points, index, ink)) : gain;
   });
   const reach = Math.min(2 + points.length / 3, LONGEST_JOIN);
   const head = ink.meeting(points[2], points[0], reach);

@@ -1,6 +1,6 @@
 const TAPER_POINTS = 7;
 const TIP_WIDTH = 0.4;
-const THINNEST = 1.3;
+const THINNEST = 1.5;
 const THICKEST = 3.3;
 const LOOP_GAP = 5;
 

@@ -20,17 +20,12 @@ function outlineOf(spine, boldness) {
   return left.concat(right.reverse());
 }
 
-/** Fills the spines, which are in pixels of `size`, on a canvas of the size `output`. */
-export function drawStrokes(canvas, spines, { size, output, strength }) {
+/** One path that fills all the spines. */
+export function strokePath(spines, strength) {
   const boldness = 2 ** ((strength - 50) / 60);
-  withScope((temporary) => {
-    const paint = temporary(Skia.Paint());
+  return withScope((temporary) => {
     const builder = temporary(Skia.PathBuilder.Make());
-    canvas.save();
-    canvas.scale(output.width / size.width, output.height / size.height);
-    for (const spine of spines) {
-      canvas.drawPath(temporary(builder.addPoly(outlineOf(spine, boldness), true).detach()), paint);
-    }
-    canvas.restore();
+    spines.forEach((spine) => builder.addPoly(outlineOf(spine, boldness), true));
+    return builder.detach();
   });
 }
