@@ -44,10 +44,11 @@ half4 main(float2 p) {
   float4 bands = saturate(1.0 - abs(clamp(4.0 * here.b - 0.5, 0.0, 3.0) - float4(0, 1, 2, 3)));
   float grain = dot(noise, bands);
   float busy = pow(activity.eval(p).g, 2.0);
-  float gate = smoothstep(0.4 * grain, 1.9 * grain + 1.3 * busy, line);
+  float least = grain * (0.3 + 10.0 * grain);
+  float gate = smoothstep(least, least + 1.6 * grain + 1.9 * busy, line);
   // Beside a very hard edge the dodge leaves a broad band. Only its part within reach of the light side is inked.
   gate *= 1.0 - smoothstep(0.05, 0.12, busy) * (1.0 - smoothstep(0.0, 0.08, -lightest));
-  float fullInk = fineness * (0.2 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
+  float fullInk = fineness * (0.25 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
   return half4(gate, sqrt(fullInk), 0.0, 1.0);
 }`);
 

@@ -8,7 +8,7 @@ half4 main(float2 p) {
   return half4(2.0 * knotOf(texel), texel.b, 0.0, 1.0);
 }`);
 
-// A spot is a knot of edges with calm around it. Its rim is the lightness that encloses it in every direction, which
+// A spot is a knot of edges with calm around it. Its rim is the lightness that encloses it on all sides, which
 // the corner of a large dark shape lacks.
 const SPOTS = defineShader(`
 uniform shader knots;
@@ -17,27 +17,29 @@ uniform float2 size;
 
 half4 main(float2 p) {
   float around = 0.0;
-  float rim = 1.0;
+  float2 rim = float2(1.0, 0.0);
   float2 way = float2(1.0, 0.0);
   for (int i = 0; i < 8; i++) {
     around += sqrt(knots.eval(p + 36.0 * way).r) / 8.0;
-    rim = min(rim, max(soft.eval(p + 10.0 * way).r, soft.eval(p + 22.0 * way).r));
+    float light = max(soft.eval(p + 10.0 * way).r, soft.eval(p + 22.0 * way).r);
+    rim = float2(min(rim.x, light), rim.y + light / 8.0);
     way = 0.7071 * float2(way.x - way.y, way.x + way.y);
   }
   float2 off = 2.0 * p / size - 1.0;
   float2 knot = knots.eval(p).rg;
   float tangle = knot.r * smoothstep(0.45, 0.95, knot.r / (knot.g + 0.01));
-  return half4(0.25 * tangle / (around * around + 0.08) * exp(-0.4 * dot(off, off)), rim, 0.0, 1.0);
+  return half4(0.25 * tangle / (around * around + 0.08) * exp(-0.4 * dot(off, off)), mix(rim.x, rim.y, 0.2), 0.0, 1.0);
 }`);
 
 const DEPTHS = defineShader(`
+uniform shader raw;
 uniform shader sharp;
 uniform shader soft;
 uniform shader spots;
 
 half4 main(float2 p) {
   float2 spot = spots.eval(p).rg;
-  float depth = min(mix(soft.eval(p).r, spot.g, 0.35), spot.g - 0.03) - sharp.eval(p).r;
+  float depth = min(mix(soft.eval(p).r, spot.g, 0.15), spot.g - 0.04) - mix(sharp.eval(p).r, raw.eval(p).r, 0.3);
   return half4(0.25 + 4.0 * depth, spot.r, 0.0, 1.0);
 }`);
 
@@ -50,15 +52,15 @@ half4 main(float2 p) {
   float2 accent = accents.eval(p).rg;
   float depth = (accent.r - 0.25) * smoothstep(leastSpot, 2.0 * leastSpot, accent.g);
   float softness = 0.02 + 0.05 * pixel;
-  return half4(0.0, 0.0, 0.0, 0.9 * smoothstep(0.17 - softness, 0.17 + softness, depth));
+  return half4(0.0, 0.0, 0.0, 0.9 * smoothstep(0.2 - softness, 0.2 + softness, depth));
 }`);
 
 /** The map that `accentShader` inks. The caller owns it. */
-export function findAccents(passes, { sharp, soft, broadEdges }, temporary) {
+export function findAccents(passes, { raw, sharp, soft, broadEdges }, temporary) {
   const { shade, blur } = passes.within(temporary);
   const spots = shade(SPOTS, { knots: blur(shade(KNOTS, { flow: broadEdges }, 4), 4), soft }, 4);
-  return passes.shade(DEPTHS, { sharp, soft, spots });
+  return passes.shade(DEPTHS, { raw, sharp, soft, spots });
 }
 
 export const accentShader = (passes, { accents, detail, pixel }, temporary) =>
-  passes.bind(INK, { accents, pixel, leastSpot: 0.19 * 2 ** ((50 - detail) / 45) }, temporary);
+  passes.bind(INK, { accents, pixel, leastSpot: 0.2 * 2 ** ((50 - detail) / 45) }, temporary);

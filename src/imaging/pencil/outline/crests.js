@@ -16,13 +16,14 @@ half4 main(float2 p) {
 }`);
 
 // Peaks where a line belongs. The valley term gives a thin dark feature one stroke down its middle. The edge term sees
-// colour, and needs two scales to agree, which the flanks of a thin feature do not.
+// colour, and needs two scales to agree, which the flanks of a thin feature do not. It gives way in small features.
 const ENERGY = defineShader(`${FLOW}
 uniform shader plain;
 uniform shader soft;
 
 half4 main(float2 p) {
-  float2 n = normalOf(flow.eval(p).rgb);
+  float3 texel = flow.eval(p).rgb;
+  float2 n = normalOf(texel);
   float here = plain.eval(p).r;
   float3 ahead = plain.eval(p + 2.5 * n).rgb;
   float3 behind = plain.eval(p - 2.5 * n).rgb;
@@ -30,10 +31,11 @@ half4 main(float2 p) {
   float3 farBehind = plain.eval(p - 5.5 * n).rgb;
   float3 slope = soft.eval(p + 8.0 * n).rgb - soft.eval(p - 8.0 * n).rgb;
   float edge = sqrt(max(dot(ahead - behind + 0.3 * (farAhead - farBehind), slope), 0.0));
+  edge *= 1.0 - 0.7 * smoothstep(0.1, 0.3, knotOf(texel));
   float valley = ahead.r + behind.r - 2.0 * here + 0.6 * (farAhead.r + farBehind.r - 2.0 * here);
   // A thin light line is drawn along itself too, not along the two dark sides.
   float gleam = max(here - max(farAhead.r, farBehind.r), 0.0) * smoothstep(0.25, 0.5, -valley);
-  valley = max(valley, 3.0 * gleam);
+  valley = max(valley, 3.0 * gleam * (1.0 - smoothstep(0.04, 0.12, knotOf(texel))));
   return half4(sqrt(float2(0.3 * edge + 0.36 * valley, valley)), 0.0, 1.0);
 }`);
 

@@ -28,7 +28,7 @@ float3 slope(float2 p, float2 way) { return soft.eval(p + way).rgb - soft.eval(p
 
 half4 main(float2 p) {
   float3 sum = tensor(rise(p, float2(1.0, 0.0)), rise(p, float2(0.0, 1.0)));
-  sum += 0.3 * tensor(slope(p, float2(4.0, 0.0)), slope(p, float2(0.0, 4.0)));
+  sum += 0.4 / (1.0 + 50.0 * sum.z) * tensor(slope(p, float2(4.0, 0.0)), slope(p, float2(0.0, 4.0)));
   float weight = sqrt(sum.z) / (sqrt(sum.z) + 0.12);
   return half4(128.0 / 255.0 + 0.5 * weight * sum.xy / max(sum.z, 1e-8), weight, 1.0);
 }`);

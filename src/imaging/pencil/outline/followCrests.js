@@ -3,7 +3,7 @@ export const STEP = 2;
 const SEED_SPACING = 8;
 const GOLDEN_RATIO = 1.618034;
 const LEAST_SEED_HEIGHT = 25;
-const LEAST_HEIGHT = 14;
+const LEAST_HEIGHT = 11;
 // A curve does not run on to a much lower crest, which is a neighbour rather than its continuation.
 const STEEPEST_DROP = 0.6;
 const LEAST_AGREEMENT = 0.7;

@@ -10,7 +10,7 @@ half4 main(float2 p) {
   float3 rgb = photo.eval(p).rgb;
   float grey = greyOf(rgb);
   float2 hue = float2(rgb.r - rgb.g, 0.5 * (rgb.r + rgb.g) - rgb.b) / (grey + toe + 0.25);
-  return half4(log(1.0 + grey / toe) / log(1.0 + 1.0 / toe), 0.5 + float2(0.75, 0.6) * hue / (1.0 + abs(hue)), 1.0);
+  return half4(log(1.0 + grey / toe) / log(1.0 + 1.0 / toe), 0.5 + float2(0.72, 0.56) * hue / (1.0 + abs(hue)), 1.0);
 }`);
 
 // Close to a Gaussian of one pixel, in one pass instead of two.

@@ -45,14 +45,18 @@ half4 main(float2 p) {
   float grainChange = 0.65 * log(abs(ahead.g - behind.g) + 0.06);
   float isolation = 2.6 * log(activity.eval(p).r + 0.05) - 1.1 * calmerSide - 0.8 * busierSide - 1.3 * clutter;
   float shapeliness = 1.2 * knotOf(texel) / (texel.b + 0.01);
-  float contour = strength + colourChange + grainChange + isolation + shapeliness - 0.7 * dot(off, off) + 5.65;
+  // A change that goes on and on is shading or something out of focus.
+  float vagueness = 1.5 * (1.0 - smoothstep(0.35, 0.62, length(near) / (length(far) + 0.005)));
+  float contour = strength + colourChange + grainChange + isolation + shapeliness - vagueness - 0.7 * dot(off, off) + 5.8;
 
-  float crispness = 2.0 * log(line.g + 0.01) - 0.7 * calmerSide - 0.6 * clutter - 0.4 * dot(off, off) + 0.45;
+  float crispness = 2.0 * log(line.g + 0.01) - 0.7 * calmerSide - 0.6 * clutter - 0.4 * dot(off, off) + 0.6;
   // A faint crest beside a far higher one is that one's echo.
   float rival = max(energy.eval(p + 7.0 * n).r, energy.eval(p - 7.0 * n).r);
   rival = max(rival, max(energy.eval(p + 12.0 * n).r, energy.eval(p - 12.0 * n).r));
-  float echo = 6.0 * smoothstep(1.7, 3.2, rival / (line.r + 0.01));
-  return half4(0.5 + (float2(contour, crispness) - echo) / ${SCORE_RANGE}.0, line.g, 1.0);
+  float echo = 6.0 * smoothstep(1.9, 3.2, rival / (line.r + 0.01));
+  // Scans and exports often carry a sliver of frame.
+  float frame = 8.0 * dot(step(min(p, size - p), float2(6.0)), smoothstep(0.8, 0.95, n * n));
+  return half4(0.5 + (float2(contour, crispness) - echo - frame) / ${SCORE_RANGE}.0, line.g, 1.0);
 }`);
 
 /** A half-size map of how much a line at each spot deserves to be drawn. Read it with `rateCurve`. */
@@ -65,7 +69,7 @@ const scoreOf = (byte) => (byte / 255 - 0.5) * SCORE_RANGE;
 
 /** Gives each point its `salience` (worth drawing above 0), its `crispness` and the `depth` of its valley. */
 export function rateCurve(points, bytes, { width, height }) {
-  const lengthBonus = 0.2 * Math.log(Math.min(points.length, 150) / 30);
+  const lengthBonus = 0.25 * Math.log(Math.min(points.length, 150) / 30);
   const columns = Math.ceil(width / 2);
   for (const point of points) {
     const at = 4 * ((Math.min(point.y, height - 1) >> 1) * columns + (Math.min(point.x, width - 1) >> 1));

@@ -1,10 +1,11 @@
 import { bestRuns } from "./bestRuns";
+import { bridgeGaps } from "./bridgeGaps";
 import { STEP } from "./followCrests";
 import { createInkGrid } from "./inkGrid";
 
 const LOOSE_END_PRICE = 5;
 const JOINED_END_PRICE = 2.3;
-const WORST_GAIN = -1.2;
+const WORST_GAIN = -0.9;
 const BEST_GAIN = 3;
 const LONGEST_JOIN = 16;
 // Two strokes this close together are traced as one, so the weaker is left out.
@@ -43,7 +44,7 @@ function strokesOf(points, threshold, ink) {
 
 /** Chooses what to draw, main contours first. A stroke's `head` and `tail` are where it joins others, or null. */
 export function selectStrokes(curves, size, detail) {
-  const threshold = (50 - detail) / 36;
+  const threshold = (50 - detail) / (detail < 50 ? 55 : 40);
   const worthOf = (points) => points.reduce((sum, { salience }) => sum + Math.max(salience - threshold, 0), 0);
   const candidates = curves
     .map((points) => ({ points, worth: worthOf(points) }))
@@ -60,5 +61,6 @@ export function selectStrokes(curves, size, detail) {
   }
   // A curve that was passed over gets a second chance, since it may now link strokes that came after it.
   candidates.filter(isPassedOver).forEach(isPassedOver);
+  bridgeGaps(strokes);
   return strokes;
 }

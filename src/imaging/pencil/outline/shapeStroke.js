@@ -45,7 +45,7 @@ export function shapeStroke({ points: own, head, tail }) {
   const salience = smoothed(points, "salience", 6);
   const crispness = smoothed(points, "crispness", 5);
   return points.map((_, index) => {
-    const width = Math.min(Math.max(2.1 + 0.2 * salience[index] + 0.45 * crispness[index], THINNEST), THICKEST);
+    const width = Math.min(Math.max(1.95 + 0.2 * salience[index] + 0.45 * crispness[index], THINNEST), THICKEST);
     const ends = Math.min(taper(head, index), taper(tail, points.length - 1 - index));
     return { x: xs[index], y: ys[index], width: width * ends };
   });
