@@ -20,6 +20,8 @@ export function framedSize(source, edit, longSide) {
 
 export const previewSize = (source, edit) => framedSize(source, edit, PREVIEW_SIDE);
 
+export const enlargementOf = (source, edit) => PREVIEW_SIDE / ownLongSide(source, edit);
+
 export const isPreview = ({ width, height }) => Math.max(width, height) === PREVIEW_SIDE;
 
 /** The source cropped, turned and mirrored to fill `size`, and sampled to suit a render of the size `output`. */

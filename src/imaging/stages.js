@@ -1,5 +1,5 @@
 import { adjustedShader } from "./adjust";
-import { framedShader, isPreview, previewSize } from "./framing";
+import { enlargementOf, framedShader, isPreview, previewSize } from "./framing";
 import { createPasses } from "./passes";
 import { analyseOutline, textureFor } from "./pencil/outline/analyseOutline";
 import { selectStrokes } from "./pencil/outline/selectStrokes";
@@ -32,7 +32,9 @@ export function createStages(source, stage) {
     return { image: fill((temporary) => photoShader(edit, size, temporary)) };
   });
 
-  const sketch = stage([...PHOTO, "detail"], (edit) => analyseSketch(passesFor(edit), photo(edit).image, edit.detail));
+  const sketch = stage([...PHOTO, "detail"], (edit) =>
+    analyseSketch(passesFor(edit), photo(edit).image, edit.detail, enlargementOf(source, edit)),
+  );
   const tones = stage(PHOTO, (edit) => analyseTones(passesFor(edit), photo(edit).image));
   const curves = stage([...PHOTO, "texture"], (edit) =>
     analyseOutline(passesFor(edit), photo(edit).image, edit.texture),

@@ -88,7 +88,7 @@ describe("Outline", () => {
   });
 
   test("adds fainter lines as detail rises", () => {
-    const lines = (x) => (x % 64 >= 30 && x % 64 < 33 ? 200 - 1.4 ** Math.floor(x / 64) : 200);
+    const lines = (x) => (x % 64 >= 30 && x % 64 < 33 ? 200 - 1.25 ** Math.floor(x / 64) : 200);
     const [few, many] = [0, 100].map((detail) => strokesAcross(outline(lines, { detail }), HEIGHT / 2).length);
     expect(few).toBeGreaterThan(0);
     expect(many).toBeGreaterThan(few + 1);

@@ -27,6 +27,7 @@ uniform shader activity;
 uniform float4 noise;
 uniform float level;
 uniform float fineness;
+uniform float margin;
 
 float4 dipsAlong(float2 p, float2 way) {
   return float4(dips.eval(p + way).r, dips.eval(p - way).r, dips.eval(p + 2.2 * way).r, dips.eval(p - 2.2 * way).r);
@@ -44,11 +45,10 @@ half4 main(float2 p) {
   float4 bands = saturate(1.0 - abs(clamp(4.0 * here.b - 0.5, 0.0, 3.0) - float4(0, 1, 2, 3)));
   float grain = dot(noise, bands);
   float busy = pow(activity.eval(p).g, 2.0);
-  float least = grain * (0.3 + 10.0 * grain);
-  float gate = smoothstep(least, least + 1.6 * grain + 1.9 * busy, line);
+  float gate = smoothstep(margin * grain, (margin + 1.5) * grain + 1.4 * busy, line);
   // Beside a very hard edge the dodge leaves a broad band. Only its part within reach of the light side is inked.
   gate *= 1.0 - smoothstep(0.05, 0.12, busy) * (1.0 - smoothstep(0.0, 0.08, -lightest));
-  float fullInk = fineness * (0.25 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
+  float fullInk = fineness * (0.2 * level + 2.6 * busy) * (here.b * here.b + BLACK_GUARD);
   return half4(gate, sqrt(fullInk), 0.0, 1.0);
 }`);
 
@@ -91,7 +91,8 @@ function measure(samples) {
   return { noise, level: Math.max(percentile(all, 0.9) ** 2, LEAST_LEVEL) };
 }
 
-export function analyseSketch(passes, photo, detail) {
+/** `enlargement` is how many preview pixels one pixel of the source spans. */
+export function analyseSketch(passes, photo, detail, enlargement) {
   const radius = 1 + (100 - detail) / 10;
   const contextRadius = Math.max(radius, LEAST_CONTEXT);
   return withScope((temporary) => {
@@ -104,8 +105,10 @@ export function analyseSketch(passes, photo, detail) {
     const activity = blur(shrink(dips, 4), 3 + 1.3 * contextRadius);
     // At a sixth of the size each sample lands on one pixel of the half-size map, so noise is not averaged away.
     const levels = measure(readTexture(shrink(dips, 6)));
+    // Enlarged noise comes in blobs, which pass for lines more easily.
+    const margin = 0.4 + 0.3 * Math.min(Math.max(enlargement - 1, 0), 3);
     const fineness = radius / contextRadius;
-    return { blurred, guide: passes.shade(GUIDE, { dips, activity, fineness, ...levels }, 2) };
+    return { blurred, guide: passes.shade(GUIDE, { dips, activity, fineness, margin, ...levels }, 2) };
   });
 }
 
