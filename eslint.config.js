@@ -21,7 +21,7 @@ const TESTS = ["**/*.test.js", "test/**"];
 module.exports = [
   { ignores: ["android", "build", "dist", "ios", ".expo"] },
   ...expo,
-  { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }] } },
+  { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }], "import/no-named-as-default-member": "off" } },
   {
     files: ["App.js", "src/**"],
     ignores: TESTS,

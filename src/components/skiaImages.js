@@ -1,0 +1,54 @@
+import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useSharedValue } from "react-native-reanimated";
+
+/** Mipmaps keep thin lines whole when a large picture is shown small. */
+export const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+// A canvas lets go of an image on the UI thread a few frames later, and would throw on a disposed one.
+const LET_GO_MILLISECONDS = 500;
+
+const disposeSoon = (image) => image && setTimeout(() => image.dispose(), LET_GO_MILLISECONDS);
+
+/** Loads an image once `isWanted`, as `{ image, error, progress }`, and disposes of it on leaving. */
+export function useLoadedImage(load, isWanted = true) {
+  const [state, setState] = useState({});
+  const start = useEffectEvent(load);
+
+  useEffect(() => {
+    if (!isWanted) return;
+    const loading = new AbortController();
+    const { signal } = loading;
+    const show = (next) => signal.aborted || setState(next);
+    const loaded = start({ signal, onProgress: (progress) => show({ progress }) });
+    loaded.then(
+      (image) => show({ image }),
+      (error) => show({ error }),
+    );
+    return () => {
+      loading.abort();
+      loaded.then(disposeSoon, () => {});
+    };
+  }, [isWanted]);
+
+  return state;
+}
+
+/** A shared value for a canvas to draw, and a function that replaces its image with no React render. */
+export function useChangingImage() {
+  const image = useSharedValue(null);
+  const [owned] = useState(() => new Set());
+
+  const replace = useCallback(
+    (next) => {
+      image.set(next);
+      owned.forEach(disposeSoon);
+      owned.clear();
+      owned.add(next);
+    },
+    [image, owned],
+  );
+
+  useEffect(() => () => owned.forEach(disposeSoon), [owned]);
+  return [image, replace];
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActionButton } from "../../components/ActionButton";
+import { BottomDock } from "../../components/BottomDock";
+import { Dialog } from "../../components/Dialog";
+import { IconButton } from "../../components/IconButton";
+import { PageHeader } from "../../components/Page";
+import { PictureProblem } from "../../components/PictureProblem";
+import { useLoadedImage } from "../../components/skiaImages";
+import { useMeasured } from "../../components/useMeasured";
+import { whileFocused } from "../../components/whileFocused";
+import { DEFAULT_EDIT } from "../../imaging/editSettings";
+import { pictureOf, saveEdit } from "../../state/changeDrawing";
+import { inTurn, recordOf, useRecordPart } from "../../state/drawingsStore";
+import { loadSource } from "../../state/storedFiles";
+import { colors, pt } from "../../utils/theme";
+import { CropFrame } from "./CropFrame";
+import { EditPanel } from "./EditPanel";
+import { Preview } from "./Preview";
+import { usePreview } from "./usePreview";
+
+const MARGIN = 20;
+const HEADER_HEIGHT = pt(60);
+
+const turnsPicture = (edit, changes) =>
+  ["rotation", "mirrored"].some((name) => (changes[name] ?? edit[name]) !== edit[name]);
+
+function Editor({ id, onRetry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const edit = useRecordPart(id, "edit");
+  const picture = pictureOf(useRecordPart(id, "drawing"), edit);
+  const source = useLoadedImage(() => loadSource(id));
+  const [page, onPageLayout] = useMeasured();
+  const [dock, onDockLayout] = useMeasured();
+  const [tab, setTab] = useState("adjust");
+  const [cropShape, setCropShape] = useState(null);
+  const [unconfirmed, setUnconfirmed] = useState(null);
+  const [mayTurn, setMayTurn] = useState(() => !recordOf(id).alignment.everLocked);
+  const preview = usePreview(source.image, edit, tab === "crop");
+
+  const error = source.error ?? preview.error;
+  if (error) return <PictureProblem id={id} error={error} onRetry={onRetry} />;
+
+  async function change(changes) {
+    if (!mayTurn && turnsPicture(edit, changes)) return setUnconfirmed(changes);
+    const isSaved = await saveEdit(id, changes);
+    if (!isSaved) preview.tryOut({});
+    return isSaved;
+  }
+
+  function confirmTurn() {
+    setMayTurn(true);
+    setUnconfirmed(null);
+    saveEdit(id, unconfirmed);
+  }
+
+  function reset() {
+    setCropShape(null);
+    change({ ...DEFAULT_EDIT, pencil: edit.pencil });
+  }
+
+  // The last change is written first, so that Trace renders it.
+  const goOn = () => inTurn(() => navigation.isFocused() && navigation.popTo("Trace", { id }));
+
+  const top = insets.top + HEADER_HEIGHT + MARGIN / 2;
+  const area = page &&
+    dock && {
+      x: MARGIN,
+      y: top,
+      w: page.width - 2 * MARGIN,
+      h: Math.max(page.height - insets.bottom - 16 - dock.height - MARGIN - top, 1),
+    };
+
+  return (
+    <View onLayout={onPageLayout} style={styles.page}>
+      {area && <Preview preview={preview} picture={picture} area={area} isCropping={tab === "crop"} />}
+      {area && tab === "crop" && (
+        <CropFrame
+          picture={picture}
+          area={area}
+          keepsShape={cropShape !== null}
+          onCommit={(crop) => change({ crop })}
+        />
+      )}
+      <PageHeader title={t("edit.title")}>
+        <IconButton icon="arrow-undo-outline" label={t("common.reset")} onPress={reset} />
+        <ActionButton label={t("common.next")} onPress={goOn} style={styles.next} />
+      </PageHeader>
+      <BottomDock onLayout={onDockLayout}>
+        <EditPanel
+          edit={edit}
+          picture={picture}
+          tab={tab}
+          cropShape={cropShape}
+          onTab={setTab}
+          onCropShape={setCropShape}
+          onTry={preview.tryOut}
+          onChange={change}
+        />
+      </BottomDock>
+      {unconfirmed && (
+        <Dialog
+          icon="sync-outline"
+          title={t("edit.turnTitle")}
+          message={t("edit.turnHelp")}
+          actions={[{ label: t("edit.turnAnyway"), onPress: confirmTurn }]}
+          closeLabel={t("common.cancel")}
+          onClose={() => setUnconfirmed(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+export const EditScreen = whileFocused(Editor);
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
+  next: { paddingHorizontal: pt(20) },
+});

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { recordOf } from "../../state/drawingsStore";
+import { report, showToast } from "../../state/notices";
+import { startRecorder } from "../../state/recorder";
+import { useSettings } from "../../state/settings";
+import { requireRoomForFrame, saveRecordingState } from "../../state/timelapse";
+
+/**
+ * Records from the artist's start to their stop, whenever `camera` is given, and pauses in between.
+ * Each visit to the screen needs a new start.
+ */
+export function useRecording(id, camera, findArea) {
+  const { t } = useTranslation();
+  const intervalSec = useSettings((settings) => settings.timelapseInterval);
+  const [isStarted, setIsStarted] = useState(false);
+  const getArea = useEffectEvent(findArea);
+  const isFinished = useRef(false);
+
+  function finish() {
+    isFinished.current = true;
+    setIsStarted(false);
+  }
+
+  useEffect(() => {
+    if (!isStarted || !camera) return;
+    isFinished.current = false;
+    saveRecordingState(id, "recording");
+    const stop = startRecorder(id, {
+      intervalSec,
+      capture: () => camera.capture(),
+      getArea: () => getArea(),
+      onFailure(error) {
+        finish();
+        report(error, "recordingFailed");
+      },
+    });
+    return () => {
+      stop();
+      saveRecordingState(id, isFinished.current ? "finished" : "paused");
+    };
+  }, [id, isStarted, camera, intervalSec]);
+
+  function stop() {
+    finish();
+    if (!camera) saveRecordingState(id, "finished");
+    showToast("timelapse.saved", { frames: t("timelapse.frames", { count: recordOf(id).timelapse.frameCount }) });
+  }
+
+  const start = () => requireRoomForFrame(id).then(() => setIsStarted(true), report);
+  return { isStarted, start, stop };
+}
