@@ -21,8 +21,9 @@ export function Controls({ trace }) {
   const isDragging = useDerivedValue(() => draft.get() !== null);
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(isDragging.get() ? FADED : 1, { duration: 150 }) }));
 
+  // On the web an animated view inlines its styles, where box-none means nothing, so that is a prop here.
   return (
-    <Animated.View style={[styles.layer, fade]}>
+    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, fade]}>
       <View style={[styles.statusBacking, { height: top }]} />
       <View style={[styles.top, { top: top + 12 }]}>
         <TopBar trace={trace} />
@@ -44,7 +45,6 @@ export function Controls({ trace }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   statusBacking: { backgroundColor: colors.shade, pointerEvents: "none" },
   top: { position: "absolute", left: 12, right: 12, gap: pt(8), pointerEvents: "box-none" },
   cards: { width: "100%", maxWidth: WIDEST_PANEL, alignSelf: "center", gap: pt(6), pointerEvents: "box-none" },
