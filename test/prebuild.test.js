@@ -80,7 +80,7 @@ describe("Android", () => {
     expect(permissions(MAIN_MANIFEST).asked).toContain("INTERNET");
   });
 
-  test("with the libraries' manifests, a release asks for the camera, vibration and old storage alone", () => {
+  test("with the libraries' manifests, a release asks for the camera, fast sensors, vibration and old storage alone", () => {
     const libraries = Object.keys(JSON.parse(readFileSync("package-lock.json", "utf8")).packages)
       .map((folder) => join(folder, "android/src/main/AndroidManifest.xml"))
       .filter((manifest) => existsSync(join(project, manifest)));
@@ -89,7 +89,9 @@ describe("Android", () => {
     const kept = all.flatMap(({ asked }) => asked).filter((name) => !removed.includes(name));
 
     expect(libraries).toContain(join("node_modules/expo-sensors/android/src/main/AndroidManifest.xml"));
-    expect(new Set(kept)).toEqual(new Set(["CAMERA", "READ_EXTERNAL_STORAGE", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]));
+    expect(new Set(kept)).toEqual(
+      new Set(["CAMERA", "HIGH_SAMPLING_RATE_SENSORS", "READ_EXTERNAL_STORAGE", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]),
+    );
   });
 
   test("external storage ends with Android 12", () => {
