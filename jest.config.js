@@ -18,7 +18,7 @@ const project = (displayName, platform, testMatch, ignored = []) => ({
   setupFilesAfterEnv: ["@shopify/react-native-skia/jestSetup.js"],
   moduleNameMapper: doubles,
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/react-native-skia|uuid|p-limit|yocto-queue))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/react-native-skia|uuid|p-limit|p-timeout|yocto-queue))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
