@@ -122,3 +122,12 @@ test("a title stays text, and cannot be empty", async ({ artist }) => {
   await artist.tap("Save", "Drawing options", "Delete");
   await expect(artist.text("Delete “../x <b> {{a}}”?")).toBeVisible();
 });
+
+test("a swipe leaves the panel as a tab on that edge", async ({ artist }) => {
+  await artist.startTracing();
+  const { x, y, height } = await artist.text(/^Drag, pinch/).boundingBox();
+  await artist.drag({ x: x + 220, y: y + height / 2 }, { x, y: y + height / 2 }, { steps: 8 });
+  expect((await artist.button("Show controls").boundingBox()).x).toBe(0);
+  await artist.tap("Show controls");
+  await expect(artist.button("Lock")).toBeVisible();
+});

@@ -24,7 +24,7 @@ export const test = base.extend({
   async artist({ phone, device, showDesk }, provide) {
     showDesk("tilt-20");
     const context = await phone.browser.newContext({ ...PHONE, locale: "en-GB", ...device });
-    context.setDefaultTimeout(60_000);
+    context.setDefaultTimeout(20_000);
     const faults = [];
     context.on("weberror", (thrown) => faults.push(thrown.error().stack));
     context.on("request", (request) => {

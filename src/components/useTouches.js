@@ -1,9 +1,13 @@
+import { createContext, useContext } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { distance } from "../geometry/point";
 
 // A finger rolls a little during a tap, but a slow small move is a correction.
 const TAP = { roll: 6, milliseconds: 250, stillness: 1 };
+
+/** Gestures of enclosing views, such as a panel's swipe, which must leave a touch that starts here alone. */
+export const OuterGestures = createContext([]);
 
 function clock() {
   "worklet";
@@ -23,6 +27,7 @@ function merged(touches, changed) {
  */
 export function useTouches({ onGrip, onMove, onRelease }) {
   const hold = useSharedValue(null);
+  const outerGestures = useContext(OuterGestures);
 
   function grip(touches) {
     "worklet";
@@ -43,6 +48,7 @@ export function useTouches({ onGrip, onMove, onRelease }) {
 
   return Gesture.Pan()
     .minDistance(0)
+    .blocksExternalGesture(...outerGestures)
     .onTouchesDown(({ changedTouches }) => grip(merged(hold.get()?.now ?? [], changedTouches)))
     .onTouchesMove(({ changedTouches }) => {
       const held = hold.get();

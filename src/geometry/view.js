@@ -45,15 +45,15 @@ export function zoomAround(stage, view, zoom, from, to) {
   };
 }
 
-/** The magnifier: follows one or two touches, and never uncovers what the resting view covers. */
+/** The magnifier: follows one or two touches, within what the resting view shows. */
 export function magnify(stage, resting, view, from, to) {
   "worklet";
   const zoom = clamp(view.zoom * spreadOf(from, to), resting.zoom, resting.zoom * MOST_MAGNIFICATION);
   const moved = zoomAround(stage, view, zoom, centreOf(from), centreOf(to));
   const frame = frameRect(stage.frameAspect);
   const hold = (offset, frameSide, stageSide) => {
-    const side = frameSide * pointsPerFrameUnit(stage);
-    const slack = Math.max(side * zoom - Math.min(stageSide, side * resting.zoom), 0) / 2;
+    const shownAtRest = Math.min(stageSide, frameSide * pointsPerFrameUnit(stage) * resting.zoom);
+    const slack = (shownAtRest * (zoom / resting.zoom - 1)) / 2;
     return clamp(offset, -slack, slack);
   };
   return { zoom, x: hold(moved.x, frame.w, stage.width), y: hold(moved.y, frame.h, stage.height) };

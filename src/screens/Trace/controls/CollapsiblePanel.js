@@ -5,6 +5,7 @@ import Animated from "react-native-reanimated";
 import { BottomDock } from "../../../components/BottomDock";
 import { Glass } from "../../../components/Glass";
 import { IconButton } from "../../../components/IconButton";
+import { OuterGestures } from "../../../components/useTouches";
 import { pt } from "../../../utils/theme";
 import { useSideSwipe } from "./useSideSwipe";
 
@@ -34,7 +35,9 @@ function OpenPanel({ panel, onChange, children }) {
     <BottomDock>
       <GestureDetector gesture={gesture}>
         <Animated.View testID="panel" style={style}>
-          <Glass>{children}</Glass>
+          <OuterGestures value={[gesture]}>
+            <Glass>{children}</Glass>
+          </OuterGestures>
         </Animated.View>
       </GestureDetector>
     </BottomDock>
