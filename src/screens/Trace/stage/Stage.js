@@ -23,7 +23,9 @@ export function Stage(props) {
 
   return (
     <>
-      <CameraLayer stage={stage} view={view.live} camera={camera} active={props.foreground} />
+      <View style={[styles.layer, styles.clipped]}>
+        <CameraLayer stage={stage} view={view.live} camera={camera} active={props.foreground} />
+      </View>
       <Animated.View testID="overlay" aria-hidden style={[styles.layer, overlayStyle]}>
         {overlay.image && (
           <PictureLayer image={overlay.image} matrix={pictureToScreen} ink={overlay.showsInk ? ink : null} />
@@ -38,7 +40,7 @@ export function Stage(props) {
         </Svg>
       </View>
       <GestureDetector gesture={props.gesture}>
-        <View testID="stage" style={StyleSheet.absoluteFill}>
+        <View testID="stage" style={[StyleSheet.absoluteFill, styles.clipped]}>
           {mode === "corners" && <CornerHandles corners={corners} chosenIndex={view.chosen?.index} />}
         </View>
       </GestureDetector>
@@ -46,4 +48,8 @@ export function Stage(props) {
   );
 }
 
-const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  // What overhangs the screen would let a browser scroll it sideways to a focused button.
+  clipped: { overflow: "hidden" },
+});
