@@ -1,6 +1,11 @@
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
+import { freeSkiaPictures } from "./src/device/skiaViews.web";
 
 // Skia's modules read CanvasKit as they load, so the app is required only once that is ready.
-LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => registerRootComponent(require("./App").App));
+LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => {
+  const { App } = require("./App");
+  freeSkiaPictures(globalThis.SkiaViewApi);
+  registerRootComponent(App);
+});

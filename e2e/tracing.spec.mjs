@@ -131,3 +131,39 @@ test("a swipe leaves the panel as a tab on that edge", async ({ artist }) => {
   await artist.tap("Show controls");
   await expect(artist.button("Lock")).toBeVisible();
 });
+
+test("a stretched picture says so, and can keep its proportions", async ({ artist }) => {
+  await artist.tap("Practice figures", "Teapot", "Next");
+  await artist.cameraIsLive();
+  await artist.fitDesk("tilt-20");
+  await expect(artist.text("Filling the sheet stretches the picture by 100 %.")).toBeVisible();
+  await artist.tap("Keep proportions", "Move", "Paper", "A-series");
+  await expect.poll(async () => (await artist.record()).alignment).toMatchObject({ keepProportions: true, paper: "a" });
+});
+
+test("ink and photo change with no new render, also while locked", async ({ artist }) => {
+  await artist.pick();
+  await artist.togglePencil();
+  await artist.tap("Next");
+  await artist.cameraIsLive();
+  const { marks } = await artist.fitDesk("tilt-20");
+  const files = await artist.storedFiles();
+  await artist.tap("Move", "Ink", "Blue");
+  await artist.lock();
+  expect(dotNear(await artist.look(), marks[17])).toBeNull();
+  await artist.tap("Show photo");
+  await expect.poll(async () => worstDotError(await artist.look(), marks)).toBeLessThan(1);
+  expect(await artist.storedFiles()).toEqual(files);
+});
+
+test("the crop frame is dragged, and stays on the same part of the photo through a turn", async ({ artist }) => {
+  await artist.pick();
+  await artist.tap("Crop");
+  await artist.settle();
+  const { x, y, width, height } = await artist.page.getByLabel("Preview of the picture").boundingBox();
+  await artist.drag({ x: x + 4, y: y + height / 2 }, { x: x + width / 2, y: y + height / 2 });
+  const { crop } = (await artist.record()).edit;
+  expect(crop.x).toBeCloseTo(0.5, 1);
+  await artist.tap("Rotate 90°");
+  await expect.poll(async () => (await artist.record()).edit).toMatchObject({ rotation: 90, crop });
+});

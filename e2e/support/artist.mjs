@@ -17,7 +17,6 @@ export class Artist {
     this.page = await this.context.newPage();
     this.cdp = await this.context.newCDPSession(this.page);
     await this.page.addInitScript(installProbes);
-    await this.beforeLoad?.();
     await this.page.goto(this.url);
     await this.page.getByRole("heading").first().waitFor();
   }
