@@ -14,6 +14,7 @@ export function installProbes() {
   // React reports every commit to its developer tools, in production builds too.
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true,
+    renderers: new Map(),
     inject: () => 1,
     onCommitFiberRoot: () => counts.renders++,
   };

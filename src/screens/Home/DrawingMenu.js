@@ -79,6 +79,8 @@ export function DrawingMenu({ tile, onClose }) {
 const styles = StyleSheet.create({
   field: {
     ...type.body,
+    // A browser would paint an unpositioned field behind the glass.
+    position: "relative",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: pt(12),
     borderRadius: radii.action,
