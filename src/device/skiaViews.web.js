@@ -25,3 +25,25 @@ export function freeSkiaPictures(viewApi) {
     registerView(nativeId, view);
   };
 }
+
+/** Nor does it delete a canvas's GL contexts, through which CanvasKit holds on to the whole removed screen. */
+export function freeSkiaContexts(canvasKit) {
+  const contexts = new Map();
+  const getContext = canvasKit.GetWebGLContext.bind(canvasKit);
+  const makeGpuContext = canvasKit.MakeWebGLContext.bind(canvasKit);
+
+  canvasKit.GetWebGLContext = (canvas, options) => {
+    for (const [handle, context] of contexts) {
+      // An offscreen canvas has no `isConnected`.
+      if (context.canvas.isConnected !== false) continue;
+      context.gpu?.delete();
+      canvasKit.deleteContext(handle);
+      contexts.delete(handle);
+    }
+    const handle = getContext(canvas, options);
+    contexts.set(handle, { canvas });
+    return handle;
+  };
+
+  canvasKit.MakeWebGLContext = (handle) => (contexts.get(handle).gpu = makeGpuContext(handle));
+}
