@@ -4,6 +4,9 @@ import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { decode, NativeImage, resize } from "./shared/nativeImage";
 
+// A GIF, a PNG with an animation chunk or a WebP with one. Android gives each as a drawable that is no bitmap.
+const ANIMATION = /^GIF|^.PNG.*acTL|^RIFF.*ANIM/s;
+
 const diskCache = () => new Directory(Paths.cache, "expo-image");
 const uriOf = (source) => source?.uri ?? source;
 
@@ -32,7 +35,7 @@ Image.loadAsync = async (source, { maxWidth = Infinity, maxHeight = Infinity } =
 
   const scale = Math.min(1, maxWidth / pixels.width, maxHeight / pixels.height);
   const [width, height] = [pixels.width, pixels.height].map((side) => Math.max(1, Math.round(side * scale)));
-  const isAnimated = String.fromCharCode(...bytes.subarray(0, 3)) === "GIF";
+  const isAnimated = ANIMATION.test(String.fromCharCode(...bytes.subarray(0, 64)));
   return Object.assign(new NativeImage(resize(pixels, { width, height }, { averages: true })), { isAnimated });
 };
 

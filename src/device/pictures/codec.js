@@ -12,11 +12,11 @@ async function render(source, sizes = []) {
   return context.renderAsync().finally(() => context.release());
 }
 
-export async function decodeAsset({ uri }, { format, width, height }, longSide) {
+export async function decodeAsset({ uri }, { width, height, isAnimated }, longSide) {
   // The manipulator decodes at full size, so a large picture goes through expo-image, which samples it down.
-  // Only then, and never a GIF: on Android expo-image returns an animation, which the manipulator refuses.
+  // Only then, and never an animation: on Android expo-image returns no bitmap for one, and the manipulator refuses it.
   const isLarge = Math.max(width, height) > longSide;
-  if (!isLarge || format === "GIF") return render(uri);
+  if (!isLarge || isAnimated) return render(uri);
 
   const sampled = await Image.loadAsync(uri, { maxWidth: longSide, maxHeight: longSide });
   try {

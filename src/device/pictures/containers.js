@@ -25,11 +25,13 @@ const PNG = { colourTypeOffset: 25, alphaBit: 4 };
 function readPng(bytes) {
   const view = viewOf(bytes);
   let mayBeTransparent = Boolean(bytes[PNG.colourTypeOffset] & PNG.alphaBit);
+  let isAnimated = false;
   for (let chunk = 8; textAt(bytes, chunk + 4) !== "IEND"; chunk += 12 + view.getUint32(chunk)) {
     // Apple's CgBI chunk comes before the header, and such files always have alpha.
     mayBeTransparent ||= ["tRNS", "CgBI"].includes(textAt(bytes, chunk + 4));
+    isAnimated ||= textAt(bytes, chunk + 4) === "acTL";
   }
-  return { mayBeTransparent, isLossless: true };
+  return { mayBeTransparent, isAnimated, isLossless: true };
 }
 
 const GIF = { frame: 0x2c, extension: 0x21 };
@@ -47,7 +49,7 @@ function readGif(bytes) {
     while (view.getUint8(offset) > 0) offset += 1 + bytes[offset];
     offset += 1;
   }
-  return { isCutOff: !hasFrame };
+  return { isCutOff: !hasFrame, isAnimated: true };
 }
 
 const WEBP = { alphaBit: 0x10, animationBit: 0x02 };
@@ -58,6 +60,7 @@ function readWebp(bytes) {
   return {
     isCutOff: 8 + viewOf(bytes).getUint32(4, true) > bytes.length,
     mayBeTransparent: Boolean(alphaFlags[kind]),
+    isAnimated: kind === "VP8X" && Boolean(bytes[20] & WEBP.animationBit),
     isLossless: kind === "VP8L",
   };
 }

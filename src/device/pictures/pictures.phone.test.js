@@ -11,6 +11,30 @@ import { importPicture, makeThumbnail, pendingPicture, pickPicture, readBundledP
 const photo = (width, height) => paintPicture({ width, height, format: "jpeg" });
 const pixelAt = ({ rgba, width }, x, y) => [...rgba.subarray((y * width + x) * 4, (y * width + x + 1) * 4)];
 
+const WIDE = { width: 5000, height: 2 };
+const hex = (text) => Buffer.from(text.replaceAll(" ", ""), "hex");
+
+function animatedPng(still) {
+  const oneFrameForEver = hex("00000008 6163544c 00000001 00000000 b42de9a0");
+  return Buffer.concat([still.slice(0, 33), oneFrameForEver, still.slice(33)]);
+}
+
+function animatedWebp(still, { width, height }) {
+  const uint24 = (value) => Buffer.from([value, value >> 8, value >> 16]);
+  const chunk = (name, ...parts) =>
+    Buffer.concat([Buffer.from(name), uint24(Buffer.concat(parts).length), hex("00"), ...parts]);
+  const size = [uint24(width - 1), uint24(height - 1)];
+  const frame = chunk(
+    "ANMF",
+    hex("000000 000000"),
+    ...size,
+    hex("640000 00"),
+    still.slice(Buffer.from(still).indexOf("VP8 ")),
+  );
+  const header = [chunk("VP8X", hex("02000000"), ...size), chunk("ANIM", hex("00000000 0000"))];
+  return chunk("RIFF", Buffer.from("WEBP"), ...header, frame, frame);
+}
+
 async function pickAndImport(choice) {
   picker.choice = choice;
   return importPicture(await pickPicture());
@@ -72,7 +96,7 @@ describe("importing", () => {
   test("turns a photo upright and drops its EXIF", async () => {
     const redOnTheLeft = paintPicture({ width: 64, height: 32, format: "jpeg" }, (x) => [x < 32 ? 255 : 0, 0, 0, 255]);
     const turnClockwise = "ffe10022 457869660000 4d4d002a00000008 0001 011200030000000100060000 00000000";
-    const exif = Buffer.from(turnClockwise.replaceAll(" ", ""), "hex");
+    const exif = hex(turnClockwise);
     const picture = await pickAndImport(Buffer.concat([redOnTheLeft.slice(0, 2), exif, redOnTheLeft.slice(2)]));
     expect(picture).toMatchObject({ width: 32, height: 64 });
     expect(pixelAt(decode(picture.bytes), 28, 4)[0]).toBeGreaterThan(240);
@@ -85,9 +109,12 @@ describe("importing", () => {
     expect([0, 7].map((x) => pixelAt(decode(picture.bytes), x, 0)[3])).toEqual([0, 255]);
   });
 
-  test("takes a GIF that is wider than the limit", async () => {
-    const gif = Buffer.from("47494638396188130200800000000000ffffff2c00000000010001000002024401003b", "hex");
-    expect(await pickAndImport(gif)).toMatchObject({ extension: "png", width: 4096, height: 2 });
+  test.each([
+    ["GIF", Buffer.from("47494638396188130200800000000000ffffff2c00000000010001000002024401003b", "hex")],
+    ["PNG", animatedPng(paintPicture(WIDE))],
+    ["WebP", animatedWebp(paintPicture({ ...WIDE, format: "webp" }), WIDE)],
+  ])("takes an animated %s that is wider than the limit", async (_, bytes) => {
+    expect(await pickAndImport(bytes)).toMatchObject({ extension: "png", width: 4096, height: 2 });
   });
 
   test("never deletes the user's own file", async () => {

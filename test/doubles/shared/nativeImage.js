@@ -19,7 +19,7 @@ export class SharedObject {
   }
 }
 
-/** A decoded image. `pixels` is `{ width, height, rgba }`, so that no Skia memory outlives a call. */
+/** A decoded image. `pixels` is `{ width, height, rgba, isP3 }`, so that no Skia memory outlives a call. */
 export class NativeImage extends SharedObject {
   constructor(pixels) {
     super();
@@ -27,21 +27,25 @@ export class NativeImage extends SharedObject {
   }
 }
 
-const infoOf = ({ width, height }) => ({
+const infoOf = ({ width, height, isP3 }) => ({
   width,
   height,
   alphaType: CanvasKit.AlphaType.Unpremul,
   colorType: CanvasKit.ColorType.RGBA_8888,
-  colorSpace: CanvasKit.ColorSpace.SRGB,
+  colorSpace: isP3 ? CanvasKit.ColorSpace.DISPLAY_P3 : CanvasKit.ColorSpace.SRGB,
 });
 
 const toSkia = (pixels) => CanvasKit.MakeImage(infoOf(pixels), pixels.rgba, pixels.width * 4);
 
+// Both platforms leave a Display P3 picture in that colour space, and write its profile into what they save.
 function fromSkia(image) {
-  const size = { width: image.width(), height: image.height() };
-  const rgba = image.readPixels(0, 0, infoOf(size));
+  const space = image.getColorSpace();
+  const isP3 = CanvasKit.ColorSpace.Equals(space, CanvasKit.ColorSpace.DISPLAY_P3);
+  const layout = { width: image.width(), height: image.height(), isP3 };
+  const rgba = image.readPixels(0, 0, infoOf(layout));
+  space.delete();
   image.delete();
-  return { ...size, rgba };
+  return { ...layout, rgba };
 }
 
 export function decode(bytes) {
@@ -62,25 +66,26 @@ export function encode(pixels, format, quality = 1) {
 /** Without `averages`, each new pixel mixes only the four nearest, as Android's createScaledBitmap does. */
 export function resize(pixels, { width, height }, { averages }) {
   if (!(width >= 1 && height >= 1)) throw new Error("width and height must be > 0");
-  const image = toSkia(pixels);
+  const image = toSkia({ ...pixels, isP3: false });
   const surface = CanvasKit.MakeSurface(width, height);
-  const [from, to] = [pixels, { width, height }].map((size) => CanvasKit.XYWHRect(0, 0, size.width, size.height));
   const mipmaps = averages ? CanvasKit.MipmapMode.Linear : CanvasKit.MipmapMode.None;
-  surface.getCanvas().clear(CanvasKit.TRANSPARENT);
-  surface.getCanvas().drawImageRectOptions(image, from, to, CanvasKit.FilterMode.Linear, mipmaps, null);
+  const canvas = surface.getCanvas();
+  canvas.clear(CanvasKit.TRANSPARENT);
+  canvas.scale(width / pixels.width, height / pixels.height);
+  canvas.drawImageOptions(image, 0, 0, CanvasKit.FilterMode.Linear, mipmaps, null);
   const resized = fromSkia(surface.makeImageSnapshot());
   image.delete();
   surface.dispose();
-  return resized;
+  return { ...resized, isP3: pixels.isP3 };
 }
 
 /** An encoded picture whose pixel at (x, y) is the `[r, g, b, a]` that `colourAt` gives. */
-export function paintPicture({ width, height, format = "png" }, colourAt = () => [200, 120, 40, 255]) {
+export function paintPicture({ width, height, format = "png", isP3 }, colourAt = () => [200, 120, 40, 255]) {
   const rgba = new Uint8Array(width * height * 4);
   for (let pixel = 0; pixel < width * height; pixel++) {
     rgba.set(colourAt(pixel % width, Math.floor(pixel / width)), pixel * 4);
   }
-  return encode({ width, height, rgba }, format, 0.9);
+  return encode({ width, height, rgba, isP3 }, format, 0.9);
 }
 
 /** A dark disc on light paper, for a test that needs just any picture. */
