@@ -2,6 +2,7 @@ import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { shrinkSteps } from "./sizes";
+import { toSrgb } from "./toSrgb";
 
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
@@ -36,4 +37,8 @@ export async function shrinkPicture(source, size, { longSide, extension, quality
   return { bytes: await file.bytes().finally(() => file.delete()), extension, width, height };
 }
 
-export const encodePicture = (image, output) => shrinkPicture(image, image, output).finally(() => image.release());
+/** The manipulator keeps a picture's colour space, so its file is only a step on the way, saved at full quality. */
+export async function encodePicture(image, output) {
+  const picture = await shrinkPicture(image, image, { ...output, quality: 1 }).finally(() => image.release());
+  return toSrgb(picture, output.quality);
+}

@@ -1,4 +1,5 @@
 import { Buffer } from "node:buffer";
+import { Skia } from "@shopify/react-native-skia";
 import { double as assets } from "expo-asset";
 import { double as disk, File, Paths } from "expo-file-system";
 import { double as manipulator } from "expo-image-manipulator";
@@ -101,6 +102,27 @@ describe("importing", () => {
     expect(picture).toMatchObject({ width: 32, height: 64 });
     expect(pixelAt(decode(picture.bytes), 28, 4)[0]).toBeGreaterThan(240);
     expect(Buffer.from(picture.bytes).includes("Exif")).toBe(false);
+  });
+
+  test.each([
+    ["jpeg", 255],
+    ["png", 255],
+    ["png", 200],
+  ])("stores a Display P3 %s with alpha %i in sRGB", async (format, alpha) => {
+    const picture = await pickAndImport(
+      paintPicture({ width: 8, height: 8, format, isP3: true }, () => [200, 80, 60, alpha]),
+    );
+    const stored = decode(picture.bytes);
+    expect(stored.isP3).toBe(false);
+    expect(pixelAt(stored, 4, 4)).toEqual([216, 69, 50, alpha].map((value) => expect.closeTo(value, -0.8)));
+  });
+
+  test("converts colours with an image's own description, since on phones a copy has no colour space", async () => {
+    const image = Object.getPrototypeOf(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(photo(8, 8))));
+    const [describes, reads] = ["getImageInfo", "readPixels"].map((method) => jest.spyOn(image, method));
+    await pickAndImport(photo(8, 8));
+    expect(reads.mock.calls[0][2]).toBe(describes.mock.results[0].value);
+    [describes, reads].forEach((spy) => spy.mockRestore());
   });
 
   test("keeps transparency", async () => {

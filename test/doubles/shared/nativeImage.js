@@ -40,7 +40,8 @@ const toSkia = (pixels) => CanvasKit.MakeImage(infoOf(pixels), pixels.rgba, pixe
 // Both platforms leave a Display P3 picture in that colour space, and write its profile into what they save.
 function fromSkia(image) {
   const space = image.getColorSpace();
-  const isP3 = CanvasKit.ColorSpace.Equals(space, CanvasKit.ColorSpace.DISPLAY_P3);
+  // A profile that has been through a file no longer equals Skia's own Display P3.
+  const isP3 = !CanvasKit.ColorSpace.Equals(space, CanvasKit.ColorSpace.SRGB);
   const layout = { width: image.width(), height: image.height(), isP3 };
   const rgba = image.readPixels(0, 0, infoOf(layout));
   space.delete();
