@@ -1,14 +1,10 @@
-import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
-
-/** Mipmaps keep thin lines whole when a large picture is shown small. */
-export const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 // A canvas lets go of an image on the UI thread a few frames later, and would throw on a disposed one.
 const LET_GO_MILLISECONDS = 500;
 
-const disposeSoon = (image) => image && setTimeout(() => image.dispose(), LET_GO_MILLISECONDS);
+export const disposeSoon = (image) => image && setTimeout(() => image.dispose(), LET_GO_MILLISECONDS);
 
 /** Loads an image once `isWanted`, as `{ image, error, progress }`, and disposes of it on leaving. */
 export function useLoadedImage(load, isWanted = true) {
@@ -34,9 +30,9 @@ export function useLoadedImage(load, isWanted = true) {
   return state;
 }
 
-/** A shared value for a canvas to draw, and a function that replaces its image with no React render. */
-export function useChangingImage() {
-  const image = useSharedValue(null);
+/** A shared value for a canvas to draw, and a function that replaces its image or picture with no React render. */
+export function useChangingImage(atFirst = null) {
+  const image = useSharedValue(atFirst);
   const [owned] = useState(() => new Set());
 
   const replace = useCallback(

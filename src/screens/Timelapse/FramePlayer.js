@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { SMOOTH, useChangingImage } from "../../components/skiaImages";
+import { useChangingImage } from "../../components/skiaImages";
 import { useMeasured } from "../../components/useMeasured";
 import { FRAMES_PER_SECOND, loadFrame } from "../../state/timelapse";
 import { colors } from "../../utils/theme";
@@ -48,7 +48,7 @@ export function FramePlayer({ id, frameCount, isPlaying }) {
       <View accessible role="img" aria-label={t("timelapse.player")} onLayout={onLayout} style={styles.screen}>
         {layout && (
           <Canvas style={StyleSheet.absoluteFill}>
-            <Image image={image} x={0} y={0} width={layout.width} height={layout.height} sampling={SMOOTH} />
+            <Image image={image} x={0} y={0} width={layout.width} height={layout.height} />
           </Canvas>
         )}
       </View>

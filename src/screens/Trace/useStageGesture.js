@@ -1,5 +1,6 @@
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useMagnifier } from "../../components/useMagnifier";
 import { useTouches } from "../../components/useTouches";
 import { haptics } from "../../device/haptics";
 import { cornerNear, shiftCorners, withCorners } from "../../geometry/corners";
@@ -7,28 +8,10 @@ import { invert, mapPoint, mapPoints } from "../../geometry/matrix";
 import { followTouches } from "../../geometry/placement";
 import { subtract } from "../../geometry/point";
 import { isValidQuad, quadContains } from "../../geometry/quad";
-import { magnify } from "../../geometry/view";
 
 const GRAB_RADIUS = 40;
 
 /** Each mode's worklets for `useTouches`. All of them start from where things were at the last grip. */
-function useMagnifier({ view: { live, resting }, stage }) {
-  const gripped = useSharedValue(resting);
-  return {
-    onGrip() {
-      "worklet";
-      gripped.set(live.get());
-    },
-    onMove(from, to) {
-      "worklet";
-      live.set(magnify(stage, resting, gripped.get(), from, to));
-    },
-    onRelease() {
-      "worklet";
-    },
-  };
-}
-
 function usePlacing({ fit: { live, apply }, view: { toScreen }, picture }) {
   const drag = useSharedValue(null);
   return {
@@ -96,7 +79,8 @@ function useCornerDragging({ fit: { live, apply }, view, corners, onCornersDropp
 /** One gesture serves every mode, so that no view is swapped and no transform lost when the mode changes. */
 export function useStageGesture(mode, parts) {
   const placing = usePlacing(parts);
-  const byMode = { locked: useMagnifier(parts), corners: useCornerDragging(parts), move: placing, head: placing };
+  const magnifier = useMagnifier(parts.stage, parts.view.resting, parts.view.live);
+  const byMode = { locked: magnifier, corners: useCornerDragging(parts), move: placing, head: placing };
   // A mode can change under a finger, as when another one taps Lock. That touch then does nothing more.
   const active = byMode[mode];
   const { draft } = parts.corners;
