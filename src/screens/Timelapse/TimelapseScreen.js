@@ -34,7 +34,7 @@ function Viewer({ id }) {
 
   function confirmDelete() {
     setAsksToDelete(false);
-    run(() => deleteRecording(id).then(navigation.goBack));
+    run(() => deleteRecording(id).then(() => navigation.isFocused() && navigation.goBack()));
   }
 
   return (

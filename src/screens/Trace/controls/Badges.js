@@ -18,12 +18,12 @@ const LOOKS = {
   red: { fill: colors.dangerDeep, color: colors.white },
 };
 
-function Badge({ icon, iconColor, text, look = "plain", ...props }) {
+function Badge({ icon, iconColor, text, look = "plain", shrinks, ...props }) {
   const { fill, color } = LOOKS[look];
   return (
-    <Touchable label={text} style={[styles.badge, { backgroundColor: fill }]} {...props}>
+    <Touchable label={text} style={[styles.badge, { backgroundColor: fill }, shrinks && styles.shrinks]} {...props}>
       {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
-      <AppText variant="control" color={color} centred style={styles.text}>
+      <AppText variant="control" color={color} centred style={styles.shrinks}>
         {text}
       </AppText>
     </Touchable>
@@ -34,9 +34,11 @@ export function TiltBadge({ readout, warns }) {
   const { t } = useTranslation();
   const { degrees } = useStore(readout);
   if (degrees === undefined) return null;
-  if (degrees === null) return <Badge text={t("tilt.unavailable")} onPress={() => showToast("tilt.noSensor")} />;
+  if (degrees === null)
+    return <Badge shrinks text={t("tilt.unavailable")} onPress={() => showToast("tilt.noSensor")} />;
   return (
     <Badge
+      shrinks
       testID="tilt"
       text={t("tilt.degrees", { degrees })}
       look={warns && degrees > STEEP_DEGREES ? "amber" : "plain"}
@@ -47,7 +49,7 @@ export function TiltBadge({ readout, warns }) {
 
 export function RecordBadge({ id, recording: { isStarted, start, stop } }) {
   const { t } = useTranslation();
-  const count = useDrawings(({ records }) => records[id].timelapse.frameCount);
+  const count = useDrawings(({ records }) => records[id]?.timelapse.frameCount);
   return isStarted ? (
     <Badge icon="stop" look="red" label={t("trace.stop")} text={t("timelapse.frames", { count })} onPress={stop} />
   ) : (
@@ -79,6 +81,6 @@ export function UnlockBadge({ onUnlock }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: "row", flexShrink: 1, gap: 5, borderRadius: radii.badge, paddingHorizontal: pt(10) },
-  text: { flexShrink: 1 },
+  badge: { flexDirection: "row", gap: 5, borderRadius: radii.badge, paddingHorizontal: pt(10) },
+  shrinks: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { ToolButton } from "../../../components/ToolButton";
 import { useDrawings } from "../../../state/drawingsStore";
 import { showToast } from "../../../state/notices";
 
-export const useHasFrames = (id) => useDrawings(({ records }) => records[id].timelapse.frameCount > 0);
+export const useHasFrames = (id) => useDrawings(({ records }) => records[id]?.timelapse.frameCount > 0);
 
 export function Tools({ trace, options, onOptions }) {
   const { t } = useTranslation();
