@@ -27,6 +27,7 @@ export function HintLine({ tone = "moving", text, action, style, children }) {
 const styles = StyleSheet.create({
   line: { borderRadius: radii.hint, paddingHorizontal: pt(8), pointerEvents: "box-none" },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: pt(6), fontWeight: "500", pointerEvents: "none" },
-  action: { maxWidth: "45%" },
+  // On Android, only a view with a background or a radius keeps its touches from the gestures beneath.
+  action: { maxWidth: "45%", borderRadius: radii.hint },
   actionLabel: { fontWeight: "800", textDecorationLine: "underline" },
 });
