@@ -15,7 +15,9 @@ export function ChooserRow({ icon, title, detail, children, ...props }) {
         <AppText variant="heading">{title}</AppText>
         <AppText variant="caption">{detail}</AppText>
       </View>
-      <Icon name="chevron-forward" color={colors.accent} />
+      <View style={styles.chevron}>
+        <Icon name="chevron-forward" size={16} color={colors.accent} />
+      </View>
     </Touchable>
   );
 }
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   pictureTile: { width: pt(96), height: pt(96), backgroundColor: colors.white },
+  chevron: { padding: pt(5), borderRadius: radii.pill, backgroundColor: colors.accentTint },
   words: { flex: 1, gap: 2 },
 });

@@ -30,6 +30,7 @@ function Tile({ width, picture, title, detail, onMenu, children, ...props }) {
         icon="ellipsis-horizontal"
         color={colors.muted}
         label={t("home.options")}
+        accessibilityHint={title}
         onPress={onMenu}
         style={styles.menu}
       />
@@ -70,6 +71,7 @@ export const DrawingTile = memo(function DrawingTile({ tile: drawing, width, onM
           backed
           icon="film-outline"
           label={t("timelapse.title")}
+          accessibilityHint={drawing.title}
           onPress={() => navigation.navigate("Timelapse", { id })}
           style={styles.play}
         />
