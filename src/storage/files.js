@@ -8,6 +8,8 @@ export const files = {
     const file = fileAt(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     file.write(bytes);
+    // On a nearly full disk, Android writes what fits and says nothing.
+    if (file.size !== bytes.length) throw new Error(`Only part of ${path} was written`);
   },
 
   /** Null where there is no such file. */
@@ -31,7 +33,7 @@ export const files = {
 
   /** A file or a whole folder, if it is there. */
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(fileAt(path).uri);
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
     if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
   },
 

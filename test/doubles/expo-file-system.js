@@ -196,7 +196,10 @@ export class File extends Entry {
     if (typeof content !== "string" && !ArrayBuffer.isView(content)) fail("Expected text or a typed array", path);
     announceWrite("write", path);
     const kept = append && this.exists ? read(path) : new Uint8Array();
-    store(path, overwritten(kept, kept.length, toBytes(content, encoding)));
+    const bytes = toBytes(content, encoding);
+    store(path, overwritten(kept, kept.length, bytes.subarray(0, double.largestWrite)));
+    // Android makes one call to its file channel, and ignores how much that wrote.
+    if (!isAndroid() && bytes.length > double.largestWrite) fail("No space left on device", path);
   }
 
   open(mode = FileMode.ReadWrite) {
@@ -288,6 +291,8 @@ export class Paths extends PathUtilities {
 export const double = {
   /** Called with `{ operation, uri }` before each create, write, copy, move and delete. Throw to fail it. */
   beforeWrite: null,
+  /** How many bytes of a file's content still fit on the disk. */
+  largestWrite: Infinity,
 
   reset() {
     disk.clear();
@@ -295,6 +300,7 @@ export const double = {
     ["/app", DOCUMENTS, CACHE, BUNDLE].forEach((path) => disk.set(path, FOLDER));
     Paths.availableDiskSpace = DISK_SPACE;
     double.beforeWrite = null;
+    double.largestWrite = Infinity;
   },
 
   /** Every file, as `{ [uri]: size }`. */
