@@ -54,8 +54,17 @@ async function storeRenders(record, stale, rendered) {
         }
       : null;
   }
-  const { thumbPath, thumbKey } = await storeThumbnail({ ...record, cache });
-  await writeChanges(id, { drawing: { thumbPath }, cache: { ...cache, thumbKey } });
+  await writeChanges(id, { cache });
+}
+
+/** The picture can be traced without it, so a failure is left for the next refresh. */
+async function refreshThumbnail(record) {
+  const { id, thumbPath: oldPath } = record.drawing;
+  if (record.cache.thumbKey === thumbKeyOf(record) && (await repository.files.exists(oldPath))) return;
+  await withFiles(id, async () => {
+    const { thumbPath, thumbKey } = await storeThumbnail(record);
+    await writeChanges(id, { drawing: { thumbPath }, cache: { thumbKey } });
+  }).catch(() => {});
 }
 
 /** Makes whichever of a drawing's photo, ink and thumbnail files are lost or older than its settings. */
@@ -65,13 +74,13 @@ export const refreshRenders = (id, options = {}) =>
     await requireSource(id);
     const record = recordOf(id);
     const stale = await staleKinds(record);
-    const hasThumbnail =
-      record.cache.thumbKey === thumbKeyOf(record) && (await repository.files.exists(record.drawing.thumbPath));
-    if (stale.length === 0 && hasThumbnail) return;
-
-    const needed = stale.filter((kind) => KEYS[kind](record) !== null);
-    const rendered = await renderKinds(record, needed, options);
-    await withFiles(id, () => storeRenders(record, stale, rendered));
+    if (stale.length > 0) {
+      const needed = stale.filter((kind) => KEYS[kind](record) !== null);
+      const rendered = await renderKinds(record, needed, options);
+      await withFiles(id, () => storeRenders(record, stale, rendered));
+    }
+    // An edit may have been saved meanwhile, so the thumbnail takes the key of the settings that were rendered.
+    await refreshThumbnail({ ...record, cache: recordOf(id).cache });
   });
 
 async function loadCurrent(id, kind, options) {
