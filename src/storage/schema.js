@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { SCALE_RANGE } from "../geometry/placement";
+import { LANGUAGE_NAMES } from "../i18n/languages";
 import { RANGES } from "../utils/ranges";
 import { isValidTitle } from "../utils/title";
 
@@ -93,7 +94,7 @@ export const recordSchema = v.pipe(
 
 // A setting that is absent or damaged takes its default, and leaves the others alone.
 export const settingsSchema = v.object({
-  language: v.fallback(v.nullable(v.string()), null),
+  language: v.fallback(v.nullable(v.picklist(Object.keys(LANGUAGE_NAMES))), null),
   defaultOpacity: v.fallback(whole(RANGES.percent), 50),
   gridCells: v.fallback(whole(RANGES.gridCells), 4),
   timelapseInterval: v.fallback(whole(RANGES.timelapseInterval), 5),
