@@ -1,8 +1,8 @@
-import { clearExports } from "../device/video";
 import { HEAD_ASPECT } from "../geometry/headGuide";
 import { repository } from "../storage/repository";
 import { editedNow, inTurn, recordOf, saveChanges, useDrawings, writeChanges } from "./drawingsStore";
 import { report } from "./notices";
+import { dropExports } from "./timelapse";
 
 export const renameDrawing = (id, title) => inTurn(() => writeChanges(id, { drawing: { title, ...editedNow() } }));
 
@@ -14,7 +14,7 @@ export async function deleteDrawing(id) {
       unreadable: unreadable.filter((row) => row.id !== id),
     }));
   });
-  clearExports().catch(() => {});
+  dropExports();
 }
 
 export const saveAlignment = (id, alignment) => saveChanges(id, () => ({ alignment }));

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { double as disk, Paths } from "expo-file-system";
 import { readFileSync } from "node:fs";
+import { filesOf } from "../../test/filesOf";
 import { pickPicture } from "../device/pictures";
 import { cornersOf } from "../geometry/rect";
-import { framePath } from "../storage/paths";
 import { repository } from "../storage/repository";
 import { deleteDrawing, saveEdit } from "./changeDrawing";
 import { createFromGallery, pickAgain } from "./createDrawing";
@@ -44,11 +44,6 @@ async function installWithOneDrawing() {
   await restart();
   return createFromGallery(await pickPicture());
 }
-
-const filesOf = ({ drawing, cache, timelapse }) => [
-  ...[drawing.imagePath, drawing.thumbPath, cache.photo?.path, cache.ink?.path].filter(Boolean),
-  ...Array.from({ length: timelapse.frameCount }, (_, index) => framePath(timelapse.frameDir, index)),
-];
 
 const storedFiles = () => Object.keys(disk.files()).flatMap((uri) => uri.match(/drawings\/.*/) ?? []);
 
@@ -97,6 +92,26 @@ test("a lost render and thumbnail are made again, and current ones are not", asy
   await refreshRenders(id);
   expect(storedFiles().sort()).toEqual(filesOf(recordOf(id)).sort());
   expect(storedFiles()).toHaveLength(3);
+});
+
+test("a frame lists no folder, and one whose row fails is removed at once", async () => {
+  const id = await installWithOneDrawing();
+  const list = jest.spyOn(repository.files, "list");
+  await CHANGES.record(id);
+  expect(list).not.toHaveBeenCalled();
+
+  jest.spyOn(repository, "saveRelated").mockRejectedValueOnce(new Error("The disk is full"));
+  await expect(CHANGES.record(id)).rejects.toThrow("The disk is full");
+  expect(storedFiles().sort()).toEqual(filesOf(recordOf(id)).sort());
+});
+
+test("loading again during a write does not bring back the state before it", async () => {
+  const id = await installWithOneDrawing();
+  const { listDrawings } = repository;
+  const slowly = (rows) => new Promise((resolve) => setTimeout(resolve, 0, rows));
+  jest.spyOn(repository, "listDrawings").mockImplementationOnce(() => listDrawings().then(slowly));
+  await Promise.all([loadStores(), saveEdit(id, { brightness: 30 })]);
+  expect(recordOf(id).edit.brightness).toBe(30);
 });
 
 describe("a recording stops", () => {

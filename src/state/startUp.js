@@ -1,14 +1,19 @@
-import { clearExports } from "../device/video";
 import { repository } from "../storage/repository";
 import { inTurn, tidy, useDrawings } from "./drawingsStore";
 import { loadSettings } from "./settings";
-import { saveRecordingState } from "./timelapse";
+import { dropExports, saveRecordingState } from "./timelapse";
+
+async function readStores() {
+  const [{ records, unreadable }] = await Promise.all([repository.listDrawings(), loadSettings()]);
+  const byId = Object.fromEntries(records.map((record) => [record.drawing.id, record]));
+  useDrawings.setState({ status: "ready", records: byId, unreadable });
+  return records;
+}
 
 export async function loadStores() {
   try {
-    const [{ records, unreadable }] = await Promise.all([repository.listDrawings(), loadSettings()]);
-    const byId = Object.fromEntries(records.map((record) => [record.drawing.id, record]));
-    useDrawings.setState({ status: "ready", records: byId, unreadable });
+    // Android can mount the app again while its last writes are under way.
+    const records = await inTurn(readStores);
     const cutShort = records.filter(({ timelapse }) => timelapse.state === "recording");
     await Promise.all(cutShort.map(({ drawing }) => saveRecordingState(drawing.id, "paused")));
   } catch {
@@ -18,7 +23,7 @@ export async function loadStores() {
 
 /** Removes what a kill or a failed write left behind. It rests between drawings, so that the screen stays quick. */
 export async function sweepStrayFiles(signal) {
-  await clearExports();
+  await dropExports();
   for (const id of await repository.listFolders()) {
     await new Promise((resolve) => setTimeout(resolve));
     if (signal.aborted) return;
