@@ -1,6 +1,8 @@
 import { useRef, useState } from "react";
 import { report } from "../state/notices";
 
+export const DOUBLE_TAP_MILLISECONDS = 300;
+
 /** Runs one task at a time, so that a double tap starts one, and reports its failure. */
 export function useTask() {
   const isRunning = useRef(false);

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { DOUBLE_TAP_MILLISECONDS } from "../../components/useTask";
 import { recordOf } from "../../state/drawingsStore";
 import { report, showToast } from "../../state/notices";
 import { startRecorder } from "../../state/recorder";
@@ -16,6 +17,7 @@ export function useRecording(id, camera, findArea) {
   const [isStarted, setIsStarted] = useState(false);
   const getArea = useEffectEvent(findArea);
   const isFinished = useRef(false);
+  const lastTapAt = useRef(-Infinity);
 
   function finish() {
     isFinished.current = true;
@@ -41,12 +43,24 @@ export function useRecording(id, camera, findArea) {
     };
   }, [id, isStarted, camera, intervalSec]);
 
-  function stop() {
+  // Record and Stop share one spot, where the second tap of a double tap would undo the first.
+  function isSecondTap() {
+    const previous = lastTapAt.current;
+    lastTapAt.current = performance.now();
+    return lastTapAt.current - previous < DOUBLE_TAP_MILLISECONDS;
+  }
+
+  async function stop() {
+    if (isSecondTap()) return;
     finish();
-    if (!camera) saveRecordingState(id, "finished");
+    // This takes its turn after a frame that is still being written, so the count includes it.
+    await saveRecordingState(id, "finished");
     showToast("timelapse.saved", { frames: t("timelapse.frames", { count: recordOf(id).timelapse.frameCount }) });
   }
 
-  const start = () => requireRoomForFrame(id).then(() => setIsStarted(true), report);
+  function start() {
+    if (!isSecondTap()) requireRoomForFrame(id).then(() => setIsStarted(true), report);
+  }
+
   return { isStarted, start, stop };
 }
