@@ -7,28 +7,34 @@ import { encodeRecording } from "../../state/timelapse";
 export function useVideoExport(id) {
   const { run, isBusy } = useTask();
   const [progress, setProgress] = useState(null);
-  const encoding = useRef(null);
-  const cancel = () => encoding.current?.abort();
+  const exporting = useRef(null);
+  const cancel = () => exporting.current?.abort();
   useEffect(() => cancel, []);
 
+  /** Leaving cancels the task from its start, since it may wait for a permission before it encodes. */
+  const start = (task) =>
+    run(() => {
+      exporting.current = new AbortController();
+      return task(exporting.current.signal);
+    }, "exportFailed");
+
   /** Null if it is cancelled. */
-  function encode() {
-    encoding.current = new AbortController();
+  function encode(signal) {
     setProgress(0);
     const onProgress = (share) => setProgress(Math.floor(share * 100) / 100);
-    return encodeRecording(id, { onProgress, signal: encoding.current.signal }).finally(() => setProgress(null));
+    return encodeRecording(id, { onProgress, signal }).finally(() => setProgress(null));
   }
 
-  async function saveToGallery() {
+  async function saveToGallery(signal) {
     await requestGalleryAccess();
-    const video = await encode();
+    const video = await encode(signal);
     if (!video) return;
     await saveVideoToGallery(video);
     showToast(SAVES_BY_DOWNLOAD ? "timelapse.downloaded" : "timelapse.exported");
   }
 
-  async function share() {
-    const video = await encode();
+  async function share(signal) {
+    const video = await encode(signal);
     if (video) await shareVideo(video);
   }
 
@@ -36,7 +42,7 @@ export function useVideoExport(id) {
     isBusy,
     progress,
     cancel,
-    saveToGallery: () => run(saveToGallery, "exportFailed"),
-    share: () => run(share, "exportFailed"),
+    saveToGallery: () => start(saveToGallery),
+    share: () => start(share),
   };
 }
