@@ -6,7 +6,11 @@ const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
 /** Shows a shared value. Only a text field's content can change from the UI thread, with no React render. */
 export function LiveNumber({ live, resting, unit = "" }) {
-  const animatedProps = useAnimatedProps(() => ({ text: `${live.get()}${unit}` }));
+  // Reanimated hands resting props to React, where a text field shows `defaultValue` in place of `text`.
+  const animatedProps = useAnimatedProps(() => {
+    const text = `${live.get()}${unit}`;
+    return { text, defaultValue: text };
+  });
   return (
     <View aria-hidden style={styles.untouchable}>
       <AnimatedInput
