@@ -23,6 +23,8 @@ import { Preview } from "./Preview";
 import { usePreview } from "./usePreview";
 
 const MARGIN = 20;
+// Clear of Android's back gesture.
+const CROP_SIDE_MARGIN = 36;
 const HEADER_HEIGHT = pt(60);
 
 const turnsPicture = (edit, changes) =>
@@ -68,11 +70,12 @@ function Editor({ id, onRetry }) {
   const goOn = () => inTurn(() => navigation.isFocused() && navigation.popTo("Trace", { id }));
 
   const top = insets.top + HEADER_HEIGHT + MARGIN / 2;
+  const side = tab === "crop" ? CROP_SIDE_MARGIN : MARGIN;
   const area = page &&
     dock && {
-      x: MARGIN,
+      x: side,
       y: top,
-      w: page.width - 2 * MARGIN,
+      w: page.width - 2 * side,
       h: Math.max(page.height - insets.bottom - 16 - dock.height - MARGIN - top, 1),
     };
 
