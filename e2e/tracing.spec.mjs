@@ -167,3 +167,21 @@ test("the crop frame is dragged, and stays on the same part of the photo through
   await artist.tap("Rotate 90°");
   await expect.poll(async () => (await artist.record()).edit).toMatchObject({ rotation: 90, crop });
 });
+
+test("visits to Trace leave no screen, listener or timer behind", async ({ artist }) => {
+  async function afterVisits(count) {
+    for (let visit = 0; visit < count; visit++) {
+      await artist.openNewest();
+      await artist.tap("All drawings");
+    }
+    return artist.footprint();
+  }
+  await artist.pick();
+  await artist.tap("Back");
+  const before = await afterVisits(2);
+  const after = await afterVisits(8);
+  expect(after.timers).toBe(0);
+  // The last screen may linger, with about 260 nodes and 15 listeners.
+  expect(after.nodes - before.nodes).toBeLessThan(400);
+  expect(after.listeners - before.listeners).toBeLessThan(25);
+});

@@ -55,6 +55,11 @@ export class Artist {
     await this.cameraIsLive();
   }
 
+  async openNewest() {
+    await this.tiles().first().tap();
+    await this.page.getByTestId("overlay").locator("canvas").waitFor();
+  }
+
   async reopen() {
     await this.launch();
     await this.tiles().first().tap();
@@ -157,6 +162,16 @@ export class Artist {
     Buffer.from(await this.page.evaluate((at) => window.probes.readStored(at), path), "base64");
   removeStored = (path) => this.page.evaluate((at) => window.probes.removeStored(at), path);
   counts = () => this.page.evaluate(() => ({ ...window.probes.counts }));
+
+  /** What the page still holds after its delayed clean-ups and a collection. Sizes are in bytes. */
+  async footprint() {
+    await this.page.waitForTimeout(1000);
+    await this.cdp.send("HeapProfiler.collectGarbage");
+    const { nodes, jsEventListeners: listeners } = await this.cdp.send("Memory.getDOMCounters");
+    const { usedSize: heap } = await this.cdp.send("Runtime.getHeapUsage");
+    const skiaHeap = await this.page.evaluate(() => window.CanvasKit.HEAPU8.length);
+    return { nodes, listeners, timers: (await this.counts()).intervals, heap, skiaHeap };
+  }
 
   /** Lays the phone at an angle from level, or changes that angle. */
   async tiltTo(degrees) {

@@ -8,7 +8,7 @@ export const TARGET = deskFile("target.png");
 const DESKS = JSON.parse(readFileSync(deskFile("desks.json"), "utf8"));
 
 /** Where pixels of a frame are on a screen that it fills, or that shows it whole. */
-export function frameToScreen([frameWidth, frameHeight], pixels, { width, height }, wholeFrame) {
+function frameToScreen([frameWidth, frameHeight], pixels, { width, height }, wholeFrame) {
   const scale = (wholeFrame ? Math.min : Math.max)(width / frameWidth, height / frameHeight);
   return pixels.map(([x, y]) => ({
     x: width / 2 + (x - frameWidth / 2) * scale,
