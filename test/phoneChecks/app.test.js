@@ -18,7 +18,7 @@ test("there are files to check", () => {
 });
 
 test("the list of built-ins was read from the installed Hermes release", () => {
-  expect(require("hermes-compiler/package.json").version.split(".")[0]).toBe(HERMES_RELEASE);
+  expect(require("react-native/package.json").dependencies["hermes-compiler"].split(".")[0]).toBe(HERMES_RELEASE);
 });
 
 test("the app uses only built-ins that Hermes has", () => {

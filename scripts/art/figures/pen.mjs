@@ -41,7 +41,7 @@ function bezier(controls, t) {
 }
 
 /** Closely and evenly spaced points along one subpath. */
-export function trace(shape) {
+function trace(shape) {
   const points = [];
   for (const [, command, numbers] of shape.matchAll(/([MLCZ])([^MLCZ]*)/g)) {
     const pairs = [...numbers.matchAll(/(-?[\d.]+) +(-?[\d.]+)/g)].map(([, x, y]) => [Number(x), Number(y)]);
