@@ -120,11 +120,11 @@ describe("a title", () => {
 describe("deleting", () => {
   afterEach(expectNoStrayFile);
 
-  test("takes one drawing with its frames, even on a double tap", async () => {
+  test("asks first and then takes one drawing with its frames, even on double taps", async () => {
     await recordOneFrame();
     await press("All drawings", "Practice figures", "Tulip", "Back");
     fireEvent(tiles()[1], "longPress");
-    await press("Delete");
+    await tapHastily("Delete");
     expect(await storedDrawings()).toHaveLength(2);
     await tapHastily("Delete");
     expect(tiles()).toHaveLength(1);

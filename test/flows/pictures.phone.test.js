@@ -186,8 +186,15 @@ describe("a render", () => {
 
   test("whose drawing is deleted midway leaves nothing", async () => {
     await startRender();
-    for (const name of ["All drawings", "Drawing options", "Delete"]) tap(name);
-    await press("Delete");
+    const rendering = unfinished();
+    createRenderer.mockImplementationOnce((source) => {
+      const renderer = createRenderer(source);
+      return { ...renderer, renderFile: (edit) => rendering.then(() => renderer.renderFile(edit)) };
+    });
+    await press("All drawings");
+    expect((await onlyDrawing()).cache.ink).toBe(null);
+    await press("Drawing options", "Delete", "Delete");
+    await rendering.finish();
     expect(await storedDrawings()).toEqual([]);
   });
 
