@@ -30,11 +30,12 @@ export function createRenderer(source) {
     preview: (edit) =>
       withScope((temporary) => temporary(drawTile(edit, previewSize(source, edit))).makeNonTextureImage()),
 
-    /** Rejects with an AbortError once `signal` is aborted or the renderer is disposed of. */
-    async renderFile(edit, { onProgress, signal, longSide } = {}) {
+    /** Each step awaits `whenAllowed()`. Rejects with an AbortError after an abort of `signal`, or after `dispose`. */
+    async renderFile(edit, { onProgress, signal, longSide, whenAllowed } = {}) {
       async function pauseAt(progress) {
         onProgress?.(progress);
         await new Promise((resolve) => setTimeout(resolve, 0));
+        await whenAllowed?.();
         if (disposed || signal?.aborted) throw Object.assign(new Error("Render cancelled"), { name: "AbortError" });
       }
 

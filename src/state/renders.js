@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { whenActive } from "../device/whenActive";
 import { createRenderer } from "../imaging/renderer";
 import { repository } from "../storage/repository";
 import { recordOf, storePicture, withFiles, writeChanges } from "./drawingsStore";
@@ -31,7 +32,7 @@ async function renderKinds(record, kinds, { onProgress, signal }) {
     for (const [index, kind] of kinds.entries()) {
       rendered[kind] = await renderer.renderFile(
         { ...record.edit, pencil: kind === "ink" },
-        { signal, onProgress: (share) => onProgress?.((index + share) / kinds.length) },
+        { signal, whenAllowed: whenActive, onProgress: (share) => onProgress?.((index + share) / kinds.length) },
       );
     }
     return rendered;

@@ -18,6 +18,7 @@ import {
   launch,
   loseFile,
   onlyDrawing,
+  setAppState,
   storage,
   storedDrawings,
   stripPicture,
@@ -182,6 +183,14 @@ describe("a render", () => {
     await press("All drawings");
     expect(isHome()).toBe(true);
     expect((await onlyDrawing()).drawing.thumbPath).toMatch(/\.png$/);
+  });
+
+  test("waits while the app is in the background, where iOS would draw nothing", async () => {
+    await startRender();
+    await setAppState("background");
+    expect((await onlyDrawing()).cache.ink).toBe(null);
+    await setAppState("active");
+    expect((await onlyDrawing()).cache.ink).not.toBe(null);
   });
 
   test("whose drawing is deleted midway leaves nothing", async () => {
