@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { LANGUAGE_NAMES } from "../src/i18n/languages";
 
-const SOURCES = ["app.json", "package.json", "assets", "plugins"];
+const SOURCES = ["app.json", "app.config.js", "package.json", "assets", "plugins"];
 const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 const PERMISSION_KEYS = [
   "NSCameraUsageDescription",

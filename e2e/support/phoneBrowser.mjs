@@ -7,11 +7,18 @@ import { launchChromium } from "../../scripts/chromium.mjs";
 import { ROOT } from "../../scripts/run.mjs";
 import { deskFile } from "./desks.mjs";
 
+const FOLDER = "/app/";
+
 export const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
 
 /** Serves dist/ to a Chromium whose camera shows a still picture. `camera` may be "denied" or "none" instead. */
 export async function startPhoneBrowser(camera = "granted") {
-  const server = createServer(sirv(join(ROOT, "dist"), { dev: true }));
+  const serveBuild = sirv(join(ROOT, "dist"), { dev: true });
+  const server = createServer((request, response) => {
+    // Below the server's root, which shows that the build's addresses are relative.
+    request.url = request.url.startsWith(FOLDER) ? request.url.replace(FOLDER, "/") : "/missing";
+    serveBuild(request, response);
+  });
   await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
   const folder = mkdtempSync(join(tmpdir(), "camera-"));
   const feed = join(folder, "feed.mjpeg");
@@ -28,7 +35,7 @@ export async function startPhoneBrowser(camera = "granted") {
   const browser = await launchChromium(flags[camera]);
 
   return {
-    url: `http://127.0.0.1:${server.address().port}/`,
+    url: `http://127.0.0.1:${server.address().port}${FOLDER}`,
     browser,
     showCamera,
     async stop() {

@@ -29,7 +29,7 @@ export function withSheetQuad(fit, quad) {
 }
 
 /** Width / height of the rectangle that a camera sees as this quad: |K⁻¹h₁| / |K⁻¹h₂|. */
-export function estimateAspect(quad, focalLength) {
+function estimateAspect(quad, focalLength) {
   "worklet";
   const h = unitToQuad(quad);
   return Math.hypot(h[0], h[3], h[6] * focalLength) / Math.hypot(h[1], h[4], h[7] * focalLength);
