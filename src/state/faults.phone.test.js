@@ -9,7 +9,7 @@ import { deleteDrawing, saveEdit } from "./changeDrawing";
 import { createFromGallery, pickAgain } from "./createDrawing";
 import { publish, recordOf, useDrawings } from "./drawingsStore";
 import { startRecorder } from "./recorder";
-import { refreshRenders } from "./renders";
+import { refreshThumbnail } from "./renders";
 import { loadStores, sweepStrayFiles } from "./startUp";
 import { addFrame } from "./timelapse";
 
@@ -49,7 +49,7 @@ const storedFiles = () => Object.keys(disk.files()).flatMap((uri) => uri.match(/
 
 const CHANGES = {
   create: async () => createFromGallery(await pickPicture()),
-  edit: (id) => saveEdit(id, { rotation: 90 }).then(() => refreshRenders(id)),
+  edit: (id) => saveEdit(id, { rotation: 90 }).then(() => refreshThumbnail(id)),
   "re-pick": async (id) => pickAgain(id, await pickPicture()),
   record: (id) => addFrame(id, STILL, STRIP),
   delete: deleteDrawing,
@@ -84,12 +84,12 @@ test("a lost render and thumbnail are made again, and current ones are not", asy
   const id = await installWithOneDrawing();
   await CHANGES.edit(id);
   const rendered = recordOf(id);
-  await refreshRenders(id);
+  await refreshThumbnail(id);
   expect(recordOf(id)).toBe(rendered);
 
   await repository.files.remove(rendered.cache.photo.path);
   await repository.files.remove(rendered.drawing.thumbPath);
-  await refreshRenders(id);
+  await refreshThumbnail(id);
   expect(storedFiles().sort()).toEqual(filesOf(recordOf(id)).sort());
   expect(storedFiles()).toHaveLength(3);
 });

@@ -58,20 +58,10 @@ async function storeRenders(record, stale, rendered) {
   await writeChanges(id, { cache });
 }
 
-/** The picture can be traced without it, so a failure is left for the next refresh. */
-async function refreshThumbnail(record) {
-  const { id, thumbPath: oldPath } = record.drawing;
-  if (record.cache.thumbKey === thumbKeyOf(record) && (await repository.files.exists(oldPath))) return;
-  await withFiles(id, async () => {
-    const { thumbPath, thumbKey } = await storeThumbnail(record);
-    await writeChanges(id, { drawing: { thumbPath }, cache: { thumbKey } });
-  }).catch(() => {});
-}
-
-/** Makes whichever of a drawing's photo, ink and thumbnail files are lost or older than its settings. */
-export const refreshRenders = (id, options = {}) =>
+/** Makes whichever of a drawing's photo and ink files are lost or older than its settings. */
+const refreshRenders = (id, options) =>
   oneAtATime(async () => {
-    if (!recordOf(id) || options.signal?.aborted) return;
+    if (!recordOf(id) || options.signal?.aborted) return null;
     await requireSource(id);
     const record = recordOf(id);
     const stale = await staleKinds(record);
@@ -80,9 +70,20 @@ export const refreshRenders = (id, options = {}) =>
       const rendered = await renderKinds(record, needed, options);
       await withFiles(id, () => storeRenders(record, stale, rendered));
     }
-    // An edit may have been saved meanwhile, so the thumbnail takes the key of the settings that were rendered.
-    await refreshThumbnail({ ...record, cache: recordOf(id).cache });
+    // An edit may have been saved meanwhile. These are the settings that were rendered.
+    return { ...record, cache: recordOf(id).cache };
   });
+
+/** Makes a lost or outdated thumbnail, and the render that it shows. Only the list asks, so tracing never waits. */
+export async function refreshThumbnail(id, options = {}) {
+  const record = await refreshRenders(id, options);
+  if (!record) return;
+  if (record.cache.thumbKey === thumbKeyOf(record) && (await repository.files.exists(record.drawing.thumbPath))) return;
+  await withFiles(id, async () => {
+    const { thumbPath, thumbKey } = await storeThumbnail(record);
+    await writeChanges(id, { drawing: { thumbPath }, cache: { thumbKey } });
+  });
+}
 
 async function loadCurrent(id, kind, options) {
   await refreshRenders(id, options);

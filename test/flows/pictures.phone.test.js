@@ -272,5 +272,6 @@ test.each([
   await tapHastily("Pick again");
   expect(hasControl("Lock")).toBe(true);
   expect((await onlyDrawing()).alignment).toEqual(alignment);
+  await press("All drawings");
   await expectNoStrayFile();
 });

@@ -7,7 +7,7 @@ import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Touchable } from "../../components/Touchable";
 import { useDrawings } from "../../state/drawingsStore";
-import { refreshRenders } from "../../state/renders";
+import { refreshThumbnail } from "../../state/renders";
 import { useFileUri } from "../../state/storedFiles";
 import { colors, pt, radii, TOUCH_TARGET } from "../../utils/theme";
 
@@ -50,7 +50,7 @@ export const DrawingTile = memo(function DrawingTile({ tile: drawing, width, onM
     useCallback(() => {
       const refresh = new AbortController();
       // A drawing whose thumbnail cannot be made says why when it is opened.
-      refreshRenders(id, { signal: refresh.signal }).catch(() => {});
+      refreshThumbnail(id, { signal: refresh.signal }).catch(() => {});
       return () => refresh.abort();
     }, [id]),
   );
