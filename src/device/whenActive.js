@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 
-const isAway = (appState) => appState === "inactive" || appState === "background";
+export const isAway = (appState) => appState === "inactive" || appState === "background";
 
 /** Resolves once the app is in front. iOS refuses GPU work in the background, and "inactive" is its only warning. */
 export async function whenActive() {

@@ -45,6 +45,8 @@ export const double = {
     else stopSession();
     emit("onInterruptionStarted", IS_IOS ? "video-device-in-use-by-another-client" : "unknown");
   },
+  /** The moment after the system has taken the camera, and before the event arrives. */
+  haltUnannounced: () => halt(),
   endInterruption() {
     if (IS_IOS) double.isRunning = true;
     else startSession();
@@ -76,6 +78,12 @@ function stopSession() {
 
 function needOpenCameraOnAndroid() {
   if (!IS_IOS && !double.isRunning) throw new Error("Camera is not active.");
+}
+
+// No JavaScript can catch an Objective-C exception, so it is logged too, which fails a flow.
+function endApp(reason) {
+  console.error(`iOS ends the app: ${reason}`);
+  throw new Error(reason);
 }
 
 const lockCurrent = (mode) => () => {
@@ -162,7 +170,8 @@ export function usePhotoOutput() {
       async capturePhoto({ enableShutterSound = true }, callbacks) {
         if (!callbacks) throw new Error("`capturePhoto(...)` expected 2 arguments, but received 1!");
         if (!attachedOutputs.includes(this)) throw new Error("PhotoOutput is not yet connected to the CameraSession!");
-        if (!double.isRunning) throw new Error("No active and enabled video connection");
+        if (!double.isRunning) endApp("No active and enabled video connection");
+        // As from iOS 18. Earlier versions, and some regions, always sound.
         if (enableShutterSound) double.shutterSounds++;
         await double.whileCapturing();
         return disposable({ toImageAsync: async () => createImage(double.stillSize) });

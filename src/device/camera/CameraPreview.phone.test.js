@@ -1,6 +1,6 @@
 import { Skia } from "@shopify/react-native-skia";
 import { act, renderAsync, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { double } from "../../../test/doubles/react-native-vision-camera";
 import { CameraPreview } from "./CameraPreview";
 
@@ -21,6 +21,7 @@ async function start(props) {
 
 beforeEach(() => {
   double.reset();
+  AppState.currentState = "active";
   jest.clearAllMocks();
 });
 
@@ -175,6 +176,13 @@ describe("capture", () => {
     const camera = await start();
     await screen.rerenderAsync(preview({ active: false }));
     await expect(camera.capture()).rejects.toThrow("The camera has stopped");
+  });
+
+  test.each(["inactive", "background"])("takes nothing while %s, when the session may be gone", async (appState) => {
+    const camera = await start();
+    AppState.currentState = appState;
+    double.haltUnannounced();
+    expect(await camera.capture()).toBeNull();
   });
 
   test("frees a still that arrives after an unmount", async () => {

@@ -1,4 +1,6 @@
 import pTimeout from "p-timeout";
+import { AppState } from "react-native";
+import { isAway } from "../whenActive";
 
 const CAPTURE_TIMEOUT_MS = 5000;
 
@@ -37,9 +39,12 @@ export function createCamera(driver) {
       await driver.release();
     },
 
+    /** A JPEG, or null while the app is not in front. */
     async capture() {
       // iOS ends the whole app when a stopped session is asked for a photo.
       if (!isRunning) throw new Error("The camera has stopped");
+      // The system stops the session before it says so, and leaving the front is the only earlier sign.
+      if (isAway(AppState.currentState)) return null;
       return pTimeout(driver.takeStill(), { milliseconds: CAPTURE_TIMEOUT_MS });
     },
 
