@@ -173,6 +173,7 @@ describe("iOS", () => {
     expect(plistStrings("CFBundleDisplayName")).toEqual(["Tracing Aid"]);
     expect(plistStrings("UIUserInterfaceStyle")).toEqual(["Light"]);
     expect(plistValue("UISupportedInterfaceOrientations")).not.toContain("Landscape");
+    expect(plistStrings("UISupportedInterfaceOrientations~ipad")).toEqual(["UIInterfaceOrientationPortrait"]);
     expect(plistValue("UIRequiresFullScreen")).toBe("<true/>");
     expect(plistStrings("CFBundleLocalizations")).toEqual(LANGUAGES);
   });
