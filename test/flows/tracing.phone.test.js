@@ -11,11 +11,12 @@ import {
   startTracing,
   tapHastily,
 } from "./artist";
-import { forceCloseAndReopen, launch, onlyDrawing, SCREEN, setAppState, storage } from "./phone";
+import { forceCloseAndReopen, launch, onlyDrawing, SCREEN, setAppState, storage, wait } from "./phone";
 import { act, screen } from "@testing-library/react-native";
 import { double as screenLock } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { double as sensor } from "expo-sensors";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { double as camera } from "react-native-vision-camera";
 import { Path } from "react-native-svg";
@@ -113,6 +114,20 @@ describe("the lock", () => {
     expect(holds()).toEqual({ camera: true, screen: true });
     expect([camera.meteredPoints.length, camera.torch]).toEqual([1, "on"]);
   });
+
+  if (Platform.OS === "android") {
+    test("keeps the system's Back from leaving", async () => {
+      async function goBack() {
+        act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+        await wait();
+      }
+      await goBack();
+      expect([shows("Unlock the drawing to leave."), isHome()]).toEqual([true, false]);
+      await press("Unlock", "Unlock");
+      await goBack();
+      expect(isHome()).toBe(true);
+    });
+  }
 
   test("stays, with an error, when unlocking cannot be saved", async () => {
     storage.isFull = true;
