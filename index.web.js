@@ -8,5 +8,7 @@ LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => {
   const { App } = require("./App");
   freeSkiaPictures(globalThis.SkiaViewApi);
   freeSkiaContexts(globalThis.CanvasKit);
+  // Another tab has written, and this one must not save over that.
+  window.addEventListener("storage", require("./src/state/startUp").readStores);
   registerRootComponent(App);
 });

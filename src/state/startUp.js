@@ -3,17 +3,18 @@ import { inTurn, tidy, useDrawings } from "./drawingsStore";
 import { loadSettings } from "./settings";
 import { dropExports, saveRecordingState } from "./timelapse";
 
-async function readStores() {
-  const [{ records, unreadable }] = await Promise.all([repository.listDrawings(), loadSettings()]);
-  const byId = Object.fromEntries(records.map((record) => [record.drawing.id, record]));
-  useDrawings.setState({ status: "ready", records: byId, unreadable });
-  return records;
-}
+/** In turn, since Android can mount the app again while its last writes are under way. */
+export const readStores = () =>
+  inTurn(async () => {
+    const [{ records, unreadable }] = await Promise.all([repository.listDrawings(), loadSettings()]);
+    const byId = Object.fromEntries(records.map((record) => [record.drawing.id, record]));
+    useDrawings.setState({ status: "ready", records: byId, unreadable });
+    return records;
+  });
 
 export async function loadStores() {
   try {
-    // Android can mount the app again while its last writes are under way.
-    const records = await inTurn(readStores);
+    const records = await readStores();
     const cutShort = records.filter(({ timelapse }) => timelapse.state === "recording");
     await Promise.all(cutShort.map(({ drawing }) => saveRecordingState(drawing.id, "paused")));
   } catch {
