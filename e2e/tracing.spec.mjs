@@ -1,4 +1,5 @@
 import { expect, test } from "./support/appTest.mjs";
+import { Artist } from "./support/artist.mjs";
 import { deskOnScreen, TARGET } from "./support/desks.mjs";
 import { dotNear, gap, worstDotError } from "./support/pixels.mjs";
 
@@ -24,6 +25,7 @@ test("a locked screen does no work, and notices a bump", async ({ artist }) => {
   await artist.tiltTo(20);
   await artist.startTracing();
   await expect(artist.text("Tilt 20°")).toBeVisible();
+  await artist.fitDesk("tilt-20");
   await artist.lock();
   await artist.page.waitForTimeout(2000);
   const before = await artist.counts();
@@ -184,4 +186,32 @@ test("visits to Trace leave no screen, listener or timer behind", async ({ artis
   // The last screen may linger, with about 260 nodes and 15 listeners.
   expect(after.nodes - before.nodes).toBeLessThan(400);
   expect(after.listeners - before.listeners).toBeLessThan(25);
+});
+
+test("the hint moves clear of rings that are dropped on it", async ({ artist }) => {
+  await artist.startTracing();
+  await artist.tap("Corners");
+  await artist.settle();
+  await artist.dragHandles([
+    { x: 60, y: 135 },
+    { x: 300, y: 95 },
+  ]);
+  const hint = artist.text(/^(Drag each ring|Filling the sheet)/);
+  expect((await hint.boundingBox()).y).toBeGreaterThan(135 + 18);
+});
+
+test("a second tab does not save over what the first has changed", async ({ artist }) => {
+  await artist.pick();
+  await artist.tap("Back");
+  const secondTab = new Artist(artist.context, artist.url);
+  await secondTab.launch();
+  await secondTab.openNewest();
+  await secondTab.tap("Grid");
+  await expect.poll(async () => (await artist.record()).alignment.gridOn).toBe(true);
+  await secondTab.page.close();
+  await artist.openNewest();
+  await artist.tap("Hide overlay");
+  await expect
+    .poll(async () => (await artist.record()).alignment)
+    .toMatchObject({ gridOn: true, overlayVisible: false });
 });

@@ -1,7 +1,5 @@
 import { useRef, useState } from "react";
-import { report } from "../state/notices";
-
-export const DOUBLE_TAP_MILLISECONDS = 300;
+import { dismissToast, report } from "../state/notices";
 
 /** Runs one task at a time, so that a double tap starts one, and reports its failure. */
 export function useTask() {
@@ -12,6 +10,8 @@ export function useTask() {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
+    // The last attempt's failure would read as this one's.
+    dismissToast();
     try {
       await task();
     } catch (error) {

@@ -84,6 +84,7 @@ describe("the gallery", () => {
     picker.choice = stripPicture("png");
     await press("New from gallery");
     expect((await onlyDrawing()).drawing).toMatchObject({ source: "gallery", title: "Drawing 1" });
+    expect(shows(message)).toBe(false);
   });
 
   test("opens once on a double tap, as Trace does on one of Next", async () => {
@@ -240,6 +241,16 @@ test("an edit that cannot be saved says so, and the controls go back", async () 
   expect(control("Pencil")).not.toBeChecked();
   expect(control("Brightness")).toHaveAccessibilityValue({ now: 0 });
   expect(await onlyDrawing()).toEqual(before);
+});
+
+test("Edit's Reset can be undone", async () => {
+  await launch();
+  await press("New from gallery", "Crop", "Mirror", "Square");
+  const { edit } = await onlyDrawing();
+  await press("Reset");
+  expect((await onlyDrawing()).edit).toMatchObject({ mirrored: false, crop: { w: 1, h: 1 } });
+  await press("Undo");
+  expect((await onlyDrawing()).edit).toEqual(edit);
 });
 
 test("a drawing whose thumbnail is lost opens though storage is full", async () => {

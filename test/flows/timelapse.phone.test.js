@@ -51,6 +51,18 @@ describe("recording", () => {
     expect(camera.shutterSounds).toBe(0);
   });
 
+  test("goes on after a look at Edit or the viewer, but not once it is deleted", async () => {
+    await press("Record", "Unlock", "Unlock", "Edit", "Next", "Timelapse", "Back");
+    expect(shows("Recording is paused until you lock again.")).toBe(true);
+    await press("Lock");
+    await wait(INTERVAL_MILLISECONDS);
+    expect(await timelapse()).toMatchObject({ state: "recording", frameCount: 2 });
+
+    await press("Show controls", "Timelapse", "Delete recording", "Delete", "Lock");
+    await wait(INTERVAL_MILLISECONDS);
+    expect(await timelapse()).toMatchObject({ state: "idle", frameCount: 0 });
+  });
+
   test("starts on a double tap, and stops on another", async () => {
     await tapHastily("Record");
     expect(await timelapse()).toMatchObject({ state: "recording", frameCount: 1 });

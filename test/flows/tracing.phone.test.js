@@ -9,10 +9,11 @@ import {
   shows,
   slideToEnd,
   startTracing,
+  tap,
   tapHastily,
 } from "./artist";
 import { forceCloseAndReopen, launch, onlyDrawing, SCREEN, setAppState, storage, wait } from "./phone";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { double as screenLock } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { double as sensor } from "expo-sensors";
@@ -63,6 +64,43 @@ describe("corners", () => {
     await dragOnStage(PAPER[0], { x: 50, y: 170 });
     expect(shows(/could not be saved/)).toBe(true);
     expect(handles()).toEqual(PAPER.map(near));
+  });
+
+  test("are not cleared or undone by the second tap of a double tap on Corners", async () => {
+    const fitted = await alignment();
+    await press("Move");
+    ["Corners", "Clear", "Undo"].forEach(tap);
+    await wait();
+    expect(await alignment()).toEqual(fitted);
+    await press("Clear");
+    expect((await alignment()).corners).toBe(null);
+  });
+
+  test("are undone no further back than the last lock", async () => {
+    await press("Lock", "Unlock", "Unlock");
+    const drawnOn = await alignment();
+    await dragOnStage({ x: 200, y: 400 }, { x: 230, y: 380 });
+    await press("Undo", "Undo");
+    expect(await alignment()).toEqual(drawnOn);
+  });
+
+  test.each([[["Reset"]], [["Paper", "Letter"]]])("keep the first lock's sheet shape until %j", async (taps) => {
+    await press("Lock", "Unlock", "Unlock", "Corners");
+    const { sheetAspect } = await alignment();
+    await dragOnStage(PAPER[2], { x: 300, y: 500 });
+    await press("Lock", "Unlock", "Unlock");
+    expect((await alignment()).sheetAspect).toBe(sheetAspect);
+    await press(...taps, "Lock");
+    expect((await alignment()).sheetAspect).not.toBeCloseTo(sheetAspect, 1);
+  });
+
+  test("offer the whole frame when a ring reaches the screen's edge", async () => {
+    const question = "Is the paper’s corner out of view?";
+    expect(shows(question)).toBe(false);
+    await dragOnStage(PAPER[3], { x: 2, y: 620 });
+    fireEvent.press(screen.getByText("Whole frame"));
+    await wait();
+    expect([(await alignment()).wholeFrame, shows(question)]).toEqual([true, false]);
   });
 
   test("outlast a force-close, with the position, opacity, grid and lock", async () => {
@@ -137,11 +175,13 @@ describe("the lock", () => {
   });
 });
 
-test("the overlay hides, and returns at its opacity", async () => {
+test("the overlay hides, cannot be moved unseen, and returns at its opacity", async () => {
   const opacity = () => getAnimatedStyle(screen.getByTestId("overlay", { includeHiddenElements: true })).opacity;
   await startTracing();
   await press("Hide overlay");
   expect(opacity()).toBe(0);
+  await dragOnStage({ x: 200, y: 400 }, { x: 100, y: 300 });
+  expect(await alignment()).toMatchObject({ tx: 0, ty: 0 });
   await press("Show overlay");
   expect(opacity()).toBe(0.5);
 });

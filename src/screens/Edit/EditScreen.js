@@ -27,6 +27,8 @@ const MARGIN = 20;
 const CROP_SIDE_MARGIN = 36;
 const HEADER_HEIGHT = pt(60);
 
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 const turnsPicture = (edit, changes) =>
   ["rotation", "mirrored"].some((name) => (changes[name] ?? edit[name]) !== edit[name]);
 
@@ -42,6 +44,7 @@ function Editor({ id, onRetry }) {
   const [tab, setTab] = useState("adjust");
   const [cropShape, setCropShape] = useState(null);
   const [unconfirmed, setUnconfirmed] = useState(null);
+  const [beforeReset, setBeforeReset] = useState(null);
   const [mayTurn, setMayTurn] = useState(() => !recordOf(id).alignment.everLocked);
   const preview = usePreview(source.image, edit, tab === "crop");
 
@@ -61,13 +64,17 @@ function Editor({ id, onRetry }) {
     saveEdit(id, unconfirmed);
   }
 
+  // Reset leaves pencil on or off, and can be taken back until the next change.
+  const { pencil, ...defaults } = DEFAULT_EDIT;
+  const isReset = Object.entries(defaults).every(([name, value]) => isSame(edit[name], value));
   function reset() {
     setCropShape(null);
-    change({ ...DEFAULT_EDIT, pencil: edit.pencil });
+    setBeforeReset(isReset ? null : edit);
+    change(defaults);
   }
 
   // The last change is written first, so that Trace renders it.
-  const goOn = () => inTurn(() => navigation.isFocused() && navigation.popTo("Trace", { id }));
+  const goOn = () => inTurn(() => navigation.isFocused() && navigation.popTo("Trace", { id }, { merge: true }));
 
   const top = insets.top + HEADER_HEIGHT + MARGIN / 2;
   const side = tab === "crop" ? CROP_SIDE_MARGIN : MARGIN;
@@ -91,7 +98,11 @@ function Editor({ id, onRetry }) {
         />
       )}
       <PageHeader title={t("edit.title")}>
-        <IconButton icon="arrow-undo-outline" label={t("common.reset")} onPress={reset} />
+        {isReset && beforeReset ? (
+          <IconButton icon="arrow-undo-outline" label={t("trace.undo")} onPress={() => change(beforeReset)} />
+        ) : (
+          <IconButton icon="refresh-outline" label={t("common.reset")} onPress={reset} />
+        )}
         <ActionButton label={t("common.next")} onPress={goOn} style={styles.next} />
       </PageHeader>
       <BottomDock onLayout={onDockLayout}>

@@ -1,9 +1,9 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Dialog } from "../../components/Dialog";
-import { DOUBLE_TAP_MILLISECONDS } from "../../components/useTask";
+import { useAfterDoubleTap } from "../../components/useAfterDoubleTap";
 import { deleteDrawing, renameDrawing } from "../../state/changeDrawing";
 import { colors, pt, radii, TOUCH_TARGET, type } from "../../utils/theme";
 import { isValidTitle, LONGEST_TITLE } from "../../utils/title";
@@ -14,14 +14,7 @@ export function DrawingMenu({ tile, onClose }) {
   const [step, setStep] = useState("choose");
   const [title, setTitle] = useState(tile.title);
   const [problem, setProblem] = useState(null);
-
-  // The confirming button takes the place of the one that asks, under the second tap of a double tap.
-  const [mayConfirm, setMayConfirm] = useState(false);
-  useEffect(() => {
-    if (step !== "delete") return;
-    const timer = setTimeout(() => setMayConfirm(true), DOUBLE_TAP_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, [step]);
+  const mayConfirm = useAfterDoubleTap(step === "delete");
 
   const attempt = (change) => change.then(onClose, () => setProblem(t("errors.saveFailed")));
   const rename = () =>

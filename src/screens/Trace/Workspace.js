@@ -11,7 +11,7 @@ import { sheetQuad } from "../../geometry/sheet";
 import { pictureOf, saveAlignment } from "../../state/changeDrawing";
 import { useRecordPart } from "../../state/drawingsStore";
 import { showToast } from "../../state/notices";
-import { pt } from "../../utils/theme";
+import { pt, WIDEST_PANEL } from "../../utils/theme";
 import { Controls } from "./controls/Controls";
 import { Stage } from "./stage/Stage";
 import { useCamera } from "./useCamera";
@@ -94,11 +94,20 @@ export function Workspace({ id, size: { width, height }, overlay }) {
   }
 
   function uncoverHandles(quadOnScreen) {
-    const isUnderPanel = ({ y }) => y < height && y > height - insets.bottom - CORNER_ROW_HEIGHT;
+    const isUnderPanel = ({ x, y }) =>
+      Math.abs(x - width / 2) < WIDEST_PANEL / 2 && y < height && y > height - insets.bottom - CORNER_ROW_HEIGHT;
     if (!view.chosen && quadOnScreen.some(isUnderPanel)) setPanel({ ...panel, isOpen: false });
   }
 
-  const gesture = useStageGesture(mode, { fit, view, corners, picture, stage, onCornersDropped: uncoverHandles });
+  const gesture = useStageGesture(mode, {
+    alignment,
+    fit,
+    view,
+    corners,
+    picture,
+    stage,
+    onCornersDropped: uncoverHandles,
+  });
   const head = lesson && { lessonId, ...lesson, live: { yaw, pitch } };
   const parts = { id, mode, alignment, stage, picture, overlay, head, opacity, camera, fit, view, corners };
   const trace = { ...parts, tilt, recording, panel, setPanel, set, chooseTool, lock, unlock, refocus };

@@ -3,7 +3,7 @@ import { haptics } from "../../device/haptics";
 import { handleQuad, shiftCorners, withCorners } from "../../geometry/corners";
 import { mapPoints } from "../../geometry/matrix";
 import { isValidQuad } from "../../geometry/quad";
-import { pointsPerFrameUnit } from "../../geometry/view";
+import { frameToScreen, pointsPerFrameUnit } from "../../geometry/view";
 import { showToast } from "../../state/notices";
 import { CORNER_ZOOM } from "./useView";
 
@@ -12,13 +12,17 @@ function refuse() {
   showToast("trace.cornersRefused");
 }
 
-/** The four handles. While one is dragged, `draft` is their quad in the frame, valid or not. */
+/**
+ * The four handles. While one is dragged, `draft` is their quad in the frame, valid or not.
+ * `atRest` is where they were last dropped, on the screen with no zoom.
+ */
 export function useCorners({ fit, view, picture, stage }) {
   const { live } = fit;
   const { reach, toScreen } = view;
   const draft = useSharedValue(null);
   const inFrame = useDerivedValue(() => draft.get() ?? handleQuad(live.get(), picture, reach));
   const onScreen = useDerivedValue(() => mapPoints(toScreen.get(), inFrame.get()));
+  const atRest = mapPoints(frameToScreen(stage, view.resting), handleQuad(fit.saved, picture, reach));
   const quadNow = () => handleQuad(live.get(), picture, reach);
 
   /** Zooms in on a corner, or out again. */
@@ -35,5 +39,5 @@ export function useCorners({ fit, view, picture, stage }) {
     else refuse();
   }
 
-  return { draft, inFrame, onScreen, choose, nudge, refuse };
+  return { draft, inFrame, onScreen, atRest, choose, nudge, refuse };
 }

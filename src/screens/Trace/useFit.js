@@ -6,6 +6,8 @@ import { saveAlignment } from "../../state/changeDrawing";
 import { recordOf } from "../../state/drawingsStore";
 
 const MOST_UNDO_STEPS = 200;
+// The shape kept at the first lock holds the lines in place. A change that moves them anyway lets go of it.
+const MEASURED_AFRESH = { sheetAspect: null };
 
 /** The geometric part of an alignment. One that was never moved takes the shape of the present stage. */
 function fitOf(alignment, stage) {
@@ -44,8 +46,15 @@ export function useFit(id, alignment, stage) {
 
   /** With corners, the picture fills the sheet again. */
   function reset() {
-    const fit = { ...live.get(), ...HOME_PLACEMENT };
+    const fit = { ...live.get(), ...HOME_PLACEMENT, ...MEASURED_AFRESH };
     apply(fit.corners ? fit : fitOf({ ...fit, screenAspect: null, frameAspect: null }, stage));
+  }
+
+  /** Undo goes back no further than this, since the lines on the paper follow it. */
+  async function lock() {
+    const isSaved = await save(withSettledShape(live.get()), { locked: true, everLocked: true });
+    if (isSaved) setHistory([]);
+    return isSaved;
   }
 
   return {
@@ -53,9 +62,9 @@ export function useFit(id, alignment, stage) {
     saved,
     canUndo: history.length > 0,
     apply,
-    update: (changes) => apply({ ...live.get(), ...changes }),
+    reshape: (changes) => apply({ ...live.get(), ...changes, ...MEASURED_AFRESH }),
     undo,
     reset,
-    lock: () => save(withSettledShape(live.get()), { locked: true, everLocked: true }),
+    lock,
   };
 }

@@ -1,20 +1,25 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DOUBLE_TAP_MILLISECONDS } from "../../components/useTask";
+import { DOUBLE_TAP_MILLISECONDS } from "../../components/useAfterDoubleTap";
 import { recordOf } from "../../state/drawingsStore";
 import { report, showToast } from "../../state/notices";
 import { startRecorder } from "../../state/recorder";
 import { useSettings } from "../../state/settings";
 import { requireRoomForFrame, saveRecordingState } from "../../state/timelapse";
 
+const UNFINISHED = ["recording", "paused"];
+
 /**
  * Records from the artist's start to their stop, whenever `camera` is given, and pauses in between.
- * Each visit to the screen needs a new start.
+ * It outlasts a look at Edit or Timelapse, but a drawing opened from the list needs a new start.
  */
 export function useRecording(id, camera, findArea) {
   const { t } = useTranslation();
   const intervalSec = useSettings((settings) => settings.timelapseInterval);
-  const [isStarted, setIsStarted] = useState(false);
+  const navigation = useNavigation();
+  const { hasRecorded = false } = useRoute().params;
+  const [isStarted, setIsStarted] = useState(() => hasRecorded && UNFINISHED.includes(recordOf(id).timelapse.state));
   const getArea = useEffectEvent(findArea);
   const isFinished = useRef(false);
   const lastTapAt = useRef(-Infinity);
@@ -59,7 +64,9 @@ export function useRecording(id, camera, findArea) {
   }
 
   function start() {
-    if (!isSecondTap()) requireRoomForFrame(id).then(() => setIsStarted(true), report);
+    if (isSecondTap()) return;
+    navigation.setParams({ hasRecorded: true });
+    requireRoomForFrame(id).then(() => setIsStarted(true), report);
   }
 
   return { isStarted, start, stop };

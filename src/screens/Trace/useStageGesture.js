@@ -12,7 +12,7 @@ import { isValidQuad, quadContains } from "../../geometry/quad";
 const GRAB_RADIUS = 40;
 
 /** Each mode's worklets for `useTouches`. All of them start from where things were at the last grip. */
-function usePlacing({ fit: { live, apply }, view: { toScreen }, picture }) {
+function usePlacing({ alignment: { overlayVisible }, fit: { live, apply }, view: { toScreen }, picture }) {
   const drag = useSharedValue(null);
   return {
     onGrip(touches, isFirst) {
@@ -21,13 +21,14 @@ function usePlacing({ fit: { live, apply }, view: { toScreen }, picture }) {
     },
     onMove(from, to) {
       "worklet";
+      if (!overlayVisible) return;
       const toFrame = invert(toScreen.get());
       const moved = followTouches(drag.get().gripped, picture, mapPoints(toFrame, from), mapPoints(toFrame, to));
       if (moved) live.set(moved);
     },
     onRelease(wasTap) {
       "worklet";
-      if (wasTap) live.set(drag.get().before);
+      if (wasTap || !overlayVisible) live.set(drag.get().before);
       else scheduleOnRN(apply, live.get(), drag.get().before);
     },
   };

@@ -13,12 +13,12 @@ export function PaperOptions({ fit }) {
         label={t("trace.paper")}
         options={papers.map((value) => ({ value, label: t(`paper.${value ?? "measured"}`) }))}
         value={fit.saved.paper}
-        onChange={(paper) => fit.update({ paper })}
+        onChange={(paper) => fit.reshape({ paper })}
       />
       <Toggle
         label={t("paper.keepProportions")}
         value={fit.saved.keepProportions}
-        onChange={(keepProportions) => fit.update({ keepProportions })}
+        onChange={(keepProportions) => fit.reshape({ keepProportions })}
       />
     </>
   );
