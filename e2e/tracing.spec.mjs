@@ -25,7 +25,6 @@ test("a locked screen does no work, and notices a bump", async ({ artist }) => {
   await artist.tiltTo(20);
   await artist.startTracing();
   await expect(artist.text("Tilt 20°")).toBeVisible();
-  await artist.fitDesk("tilt-20");
   await artist.lock();
   await artist.page.waitForTimeout(2000);
   const before = await artist.counts();
@@ -35,6 +34,7 @@ test("a locked screen does no work, and notices a bump", async ({ artist }) => {
   await artist.tiltTo(21);
   await artist.tap("Check corners");
   await expect(artist.page.getByTestId("corner-0")).toBeVisible();
+  await expect(artist.text(/until the picture meets your lines/)).toBeVisible();
 });
 
 test("after a bump, four handles put the picture back on the paper", async ({ artist, showDesk }) => {

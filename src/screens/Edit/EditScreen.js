@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "../../components/ActionButton";
 import { BottomDock } from "../../components/BottomDock";
 import { Dialog } from "../../components/Dialog";
-import { IconButton } from "../../components/IconButton";
 import { PageHeader } from "../../components/Page";
 import { PictureProblem } from "../../components/PictureProblem";
 import { useLoadedImage } from "../../components/skiaImages";
+import { ToolButton } from "../../components/ToolButton";
 import { useMeasured } from "../../components/useMeasured";
 import { whileFocused } from "../../components/whileFocused";
 import { DEFAULT_EDIT } from "../../imaging/editSettings";
@@ -99,9 +99,14 @@ function Editor({ id, onRetry }) {
       )}
       <PageHeader title={t("edit.title")}>
         {isReset && beforeReset ? (
-          <IconButton icon="arrow-undo-outline" label={t("trace.undo")} onPress={() => change(beforeReset)} />
+          <ToolButton
+            style={styles.tool}
+            icon="arrow-undo-outline"
+            label={t("trace.undo")}
+            onPress={() => change(beforeReset)}
+          />
         ) : (
-          <IconButton icon="refresh-outline" label={t("common.reset")} onPress={reset} />
+          <ToolButton style={styles.tool} icon="refresh-outline" label={t("trace.reset")} onPress={reset} />
         )}
         <ActionButton label={t("common.next")} onPress={goOn} style={styles.next} />
       </PageHeader>
@@ -135,5 +140,6 @@ export const EditScreen = whileFocused(Editor);
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
-  next: { paddingHorizontal: pt(20) },
+  tool: { flexGrow: 0 },
+  next: { paddingHorizontal: pt(16) },
 });

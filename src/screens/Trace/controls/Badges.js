@@ -51,7 +51,14 @@ export function RecordBadge({ id, recording: { isStarted, start, stop } }) {
   const { t } = useTranslation();
   const count = useDrawings(({ records }) => records[id]?.timelapse.frameCount);
   return isStarted ? (
-    <Badge icon="stop" look="red" label={t("trace.stop")} text={t("timelapse.frames", { count })} onPress={stop} />
+    <Badge
+      shrinks
+      icon="stop"
+      look="red"
+      label={t("trace.stop")}
+      text={t("timelapse.frames", { count })}
+      onPress={stop}
+    />
   ) : (
     <Badge icon="ellipse" iconColor={colors.danger} text={t("trace.record")} onPress={start} />
   );

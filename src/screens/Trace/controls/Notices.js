@@ -19,7 +19,7 @@ function clearanceOf(handles, inset) {
 /** Drawn in place below the top bar: a modal would block the gestures beneath it. */
 export function Notices({ trace }) {
   const { t } = useTranslation();
-  const { mode, alignment, camera, view, corners, tilt, recording } = trace;
+  const { mode, camera, view, corners, tilt, recording } = trace;
   const hint = useModeHint(trace);
   const { top } = useSafeAreaInsets();
   const marginTop = clearanceOf(view.chosen ? [corners.atRest[view.chosen.index]] : corners.atRest, top);
@@ -45,8 +45,7 @@ export function Notices({ trace }) {
         <HintLine
           tone="locked"
           text={t("tilt.moved")}
-          // First corners would make the picture fill the sheet, away from the lines already drawn.
-          action={alignment.corners && { label: t("tilt.checkCorners"), onPress: checkCorners }}
+          action={{ label: t("tilt.checkCorners"), onPress: checkCorners }}
         >
           <IconButton icon="close" label={t("common.dismiss")} onPress={tilt.acceptMove} />
         </HintLine>

@@ -26,6 +26,8 @@ export function useModeHint({ mode, alignment, fit, picture, stage, view, corner
       action: { label: t("paper.keepProportions"), onPress: () => fit.reshape({ keepProportions: true }) },
     };
   }
-  if (mode === "corners") return { tone: "placing", text: t("trace.cornersHint") };
+  // Taking first corners to the paper's would make the picture fill the sheet, away from the lines already drawn.
+  const isBegunWithout = alignment.everLocked && !alignment.corners;
+  if (mode === "corners") return { tone: "placing", text: t(isBegunWithout ? "trace.begunHint" : "trace.cornersHint") };
   return { tone: "moving", text: t(fit.saved.corners ? "trace.onSheetHint" : "trace.moveHint") };
 }
