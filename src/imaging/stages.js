@@ -1,7 +1,7 @@
 import { adjustedShader } from "./adjust";
 import { enlargementOf, framedShader, isPreview, previewSize } from "./framing";
 import { createPasses } from "./passes";
-import { analyseOutline, textureFor } from "./pencil/outline/analyseOutline";
+import { analyseOutline, stepFor } from "./pencil/outline/analyseOutline";
 import { selectStrokes } from "./pencil/outline/selectStrokes";
 import { shapeStroke } from "./pencil/outline/shapeStroke";
 import { strokePath } from "./pencil/outline/strokePath";
@@ -36,10 +36,10 @@ export function createStages(source, stage) {
     analyseSketch(passesFor(edit), photo(edit).image, edit.detail, enlargementOf(source, edit)),
   );
   const tones = stage(PHOTO, (edit) => analyseTones(passesFor(edit), photo(edit).image));
-  const curves = stage([...PHOTO, "texture"], (edit) =>
-    analyseOutline(passesFor(edit), photo(edit).image, edit.texture),
+  const curves = stage([...PHOTO, "step"], (edit) =>
+    analyseOutline(passesFor(edit), photo(edit).image, edit.step, enlargementOf(source, edit)),
   );
-  const outline = (edit) => curves({ ...edit, texture: textureFor(edit.detail) });
+  const outline = (edit) => curves({ ...edit, step: stepFor(edit.detail) });
   const strokes = stage([...PHOTO, "detail"], (edit) => ({
     spines: selectStrokes(outline(edit).curves, previewSize(source, edit), edit.detail).map(shapeStroke),
   }));

@@ -82,6 +82,24 @@ describe("Outline", () => {
     }
   });
 
+  test("draws each of several ink lines 5 px apart once", () => {
+    const drawing = outline((x) => (x >= 500 && x < 520 && x % 5 === 0 ? 20 : 245));
+    const centres = strokesAcross(drawing, HEIGHT / 2).map(({ centre }) => centre);
+    expect(centres).toHaveLength(4);
+    centres.forEach((centre, index) => expect(Math.abs(centre - 500.5 - 5 * index)).toBeLessThanOrEqual(1));
+  });
+
+  test.each([
+    ["light", [225, 180, 155]],
+    ["dark", [70, 48, 38]],
+  ])("draws a faint, soft crease on %s skin once", (_, skin) => {
+    const shadeAt = (x) => 1 - 0.1 * Math.exp(-(((x + 0.5 - 500) / 4) ** 2) / 2);
+    const drawing = outline((x) => [...skin.map((value) => value * shadeAt(x)), 255]);
+    const strokes = strokesAcross(drawing, HEIGHT / 2);
+    expect(strokes).toHaveLength(1);
+    expect(Math.abs(strokes[0].centre - 500)).toBeLessThanOrEqual(2);
+  });
+
   test("gives a hard edge one stroke", () => {
     const drawing = outline((x) => (x < 500 ? 0 : 230));
     expect(strokesAcross(drawing, HEIGHT / 2)).toHaveLength(1);

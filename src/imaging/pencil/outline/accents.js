@@ -28,7 +28,8 @@ half4 main(float2 p) {
   float2 off = 2.0 * p / size - 1.0;
   float2 knot = knots.eval(p).rg;
   float tangle = knot.r * smoothstep(0.45, 0.95, knot.r / (knot.g + 0.01));
-  return half4(0.25 * tangle / (around * around + 0.08) * exp(-0.4 * dot(off, off)), mix(rim.x, rim.y, 0.2), 0.0, 1.0);
+  float spot = 0.25 * tangle / (max(around * around, 0.1) + 0.08) * exp(-0.4 * dot(off, off));
+  return half4(spot, mix(rim.x, rim.y, 0.2), 0.0, 1.0);
 }`);
 
 const DEPTHS = defineShader(`
@@ -36,10 +37,13 @@ uniform shader raw;
 uniform shader sharp;
 uniform shader soft;
 uniform shader spots;
+uniform shader setting;
 
 half4 main(float2 p) {
   float2 spot = spots.eval(p).rg;
-  float depth = min(mix(soft.eval(p).r, spot.g, 0.15), spot.g - 0.04) - mix(sharp.eval(p).r, raw.eval(p).r, 0.3);
+  // On a grainy surface the picture is softened, or pores would be inked.
+  float light = mix(sharp.eval(p).r, mix(raw.eval(p).r, soft.eval(p).r, setting.eval(p).r), 0.3);
+  float depth = min(mix(soft.eval(p).r, spot.g, 0.15), spot.g - 0.04) - light;
   return half4(0.25 + 4.0 * depth, spot.r, 0.0, 1.0);
 }`);
 
@@ -56,10 +60,10 @@ half4 main(float2 p) {
 }`);
 
 /** The map that `accentShader` inks. The caller owns it. */
-export function findAccents(passes, { raw, sharp, soft, broadEdges }, temporary) {
+export function findAccents(passes, { raw, sharp, soft, broadEdges, setting }, temporary) {
   const { shade, blur } = passes.within(temporary);
   const spots = shade(SPOTS, { knots: blur(shade(KNOTS, { flow: broadEdges }, 4), 4), soft }, 4);
-  return passes.shade(DEPTHS, { raw, sharp, soft, spots });
+  return passes.shade(DEPTHS, { raw, sharp, soft, spots, setting });
 }
 
 export const accentShader = (passes, { accents, detail, pixel }, temporary) =>

@@ -1,28 +1,45 @@
 import { readTexture } from "../../gpu";
 import { withScope } from "../../scope";
 import { findAccents } from "./accents";
-import { findCrests } from "./crests";
+import { findCreases } from "./creases";
+import { findContours } from "./contours";
+import { findCurves } from "./findCurves";
 import { findFlow } from "./flow";
-import { followCrests } from "./followCrests";
+import { findFringes } from "./fringes";
 import { perceive } from "./perceive";
-import { mapSalience, rateCurve } from "./salience";
+import { mapSalience } from "./salience";
+import { thresholdFor } from "./selectStrokes";
+import { findSetting } from "./setting";
 
-/** The share of fine texture that the analysis sees. It moves in steps, so most changes of detail reuse the curves. */
-export function textureFor(detail) {
-  if (detail <= 60) return 0.2;
-  return detail <= 80 ? 0.6 : 1;
-}
+// Each step serves every detail up to its own, and sees that share of the fine texture.
+const STEPS = [
+  { detail: 60, texture: 0.2 },
+  { detail: 80, texture: 0.6 },
+  { detail: 100, texture: 1 },
+];
+
+/** The analysis moves in steps, so most changes of detail reuse its curves. */
+export const stepFor = (detail) => STEPS.find((step) => detail <= step.detail);
+
+const readMap = (image) => ({ bytes: readTexture(image), width: image.width(), height: image.height() });
 
 /** Every curve that might be drawn, rated point by point, and the map of accents. */
-export function analyseOutline(passes, photo, texture) {
+export function analyseOutline(passes, photo, { detail, texture }, enlargement) {
   return withScope((temporary) => {
     const scoped = passes.within(temporary);
-    const maps = perceive(scoped, photo);
+    const maps = { photo, ...perceive(scoped, photo) };
     Object.assign(maps, findFlow(scoped, maps, texture));
-    Object.assign(maps, findCrests(scoped, maps));
-    const salience = readTexture(mapSalience(scoped, maps));
-    const curves = followCrests(readTexture(maps.crests), passes.size);
-    curves.forEach((points) => rateCurve(points, salience, passes.size));
+    Object.assign(maps, findSetting(scoped, maps, enlargement));
+    Object.assign(maps, findContours(scoped, maps));
+    const { fine, broad } = findCreases(scoped, maps);
+    const read = {
+      contours: readMap(maps.contours),
+      salience: readMap(mapSalience(scoped, maps)),
+      fineCreases: readMap(fine),
+      broadCreases: readMap(broad),
+      fringes: readMap(findFringes(scoped, maps)),
+    };
+    const curves = findCurves(read, thresholdFor(detail));
     return { curves, accents: findAccents(passes, maps, temporary) };
   });
 }

@@ -1,15 +1,30 @@
 const LEAST_POINTS = 12;
 const LONGEST_BRIDGE = 44;
-// In pixels of bridge for each point of the two strokes.
-const BRIDGE_PER_POINT = 0.45;
+// In pixels of bridge for each point of the shorter stroke.
+const BRIDGE_PER_POINT = 0.8;
 const LEAST_ALIGNMENT = 0.87;
 const HEADING_POINTS = 6;
+// A line that is this salient just before its end really ends there, as in a drawing. One that fades may go on.
+const SURE_SALIENCE = 4;
+const SURE_REACH = 6;
+const LEAST_CLOSING_POINTS = 25;
+const LONGEST_CLOSING = 50;
+const CLOSING_PER_POINT = 0.4;
 
 function looseEnds(stroke) {
   const { points } = stroke;
   const end = (side, point, before) => {
     const length = Math.hypot(point.x - before.x, point.y - before.y) || 1;
-    return { stroke, side, point, dx: (point.x - before.x) / length, dy: (point.y - before.y) / length };
+    const isSure = before.salience > SURE_SALIENCE;
+    return {
+      stroke,
+      side,
+      point,
+      before,
+      isSure,
+      dx: (point.x - before.x) / length,
+      dy: (point.y - before.y) / length,
+    };
   };
   const ends = [
     end("head", points[0], points[HEADING_POINTS]),
@@ -23,14 +38,17 @@ function spanOf(from, to) {
   const x = to.point.x - from.point.x;
   const y = to.point.y - from.point.y;
   const span = Math.hypot(x, y);
-  if (span > Math.min(LONGEST_BRIDGE, BRIDGE_PER_POINT * (from.stroke.points.length + to.stroke.points.length)))
+  if (span > Math.min(LONGEST_BRIDGE, BRIDGE_PER_POINT * Math.min(from.stroke.points.length, to.stroke.points.length)))
     return null;
   return Math.min(x * from.dx + y * from.dy, -x * to.dx - y * to.dy) >= LEAST_ALIGNMENT * span ? span : null;
 }
 
 /** Carries a long contour across a short stretch where the photo loses it, as the eye does with a jaw in shadow. */
 export function bridgeGaps(strokes) {
-  const ends = strokes.filter(({ points }) => points.length >= LEAST_POINTS).flatMap(looseEnds);
+  const ends = strokes
+    .filter(({ points }) => points.length >= LEAST_POINTS)
+    .flatMap(looseEnds)
+    .filter(({ isSure }) => !isSure);
   ends.sort((a, b) => a.point.x - b.point.x);
   const bridges = [];
   ends.forEach((from, index) => {
@@ -43,5 +61,15 @@ export function bridgeGaps(strokes) {
     if (from.stroke[from.side] || to.stroke[to.side]) continue;
     from.stroke[from.side] = to.point;
     to.stroke[to.side] = to.point;
+  }
+}
+
+/** Carries the loose ends of long strokes on to the strokes that they point at, further if they would merge. */
+export function closeJunctions(strokes, ink) {
+  const ends = strokes.filter(({ points }) => points.length >= LEAST_CLOSING_POINTS).flatMap(looseEnds);
+  for (const { stroke, side, point, before, isSure } of ends) {
+    const reach = Math.min(CLOSING_PER_POINT * stroke.points.length, LONGEST_CLOSING);
+    const crossingReach = Math.min(reach / 2, 8 + point.kind.reach);
+    stroke[side] = isSure ? ink.meeting(before, point, SURE_REACH) : ink.meeting(before, point, crossingReach, reach);
   }
 }

@@ -1,61 +1,21 @@
 import { defineShader } from "../../shader";
 import { FLOW } from "./flow";
 
-// Smooths along the flow: furthest where an edge is faint, and hardly at all in a small feature such as an eye.
-const COMB = defineShader(`${FLOW}
-uniform shader field;
-
-half4 main(float2 p) {
-  float3 texel = flow.eval(p).rgb;
-  float stride = mix(3.0, 1.2, smoothstep(0.15, 0.5, texel.b)) * mix(1.0, 0.15, smoothstep(0.05, 0.25, knotOf(texel)));
-  float2 along = stride * normalOf(texel).yx * float2(1.0, -1.0);
-  float3 sum = 0.28 * field.eval(p).rgb;
-  sum += 0.23 * (field.eval(p + along).rgb + field.eval(p - along).rgb);
-  sum += 0.13 * (field.eval(p + 2.0 * along).rgb + field.eval(p - 2.0 * along).rgb);
-  return half4(sum, 1.0);
-}`);
-
-// Peaks where a line belongs. The valley term gives a thin dark feature one stroke down its middle. The edge term sees
-// colour, and needs two scales to agree, which the flanks of a thin feature do not. It gives way in small features.
-const ENERGY = defineShader(`${FLOW}
-uniform shader plain;
-uniform shader soft;
-
-half4 main(float2 p) {
-  float3 texel = flow.eval(p).rgb;
-  float2 n = normalOf(texel);
-  float here = plain.eval(p).r;
-  float3 ahead = plain.eval(p + 2.5 * n).rgb;
-  float3 behind = plain.eval(p - 2.5 * n).rgb;
-  float3 farAhead = plain.eval(p + 5.5 * n).rgb;
-  float3 farBehind = plain.eval(p - 5.5 * n).rgb;
-  float3 slope = soft.eval(p + 8.0 * n).rgb - soft.eval(p - 8.0 * n).rgb;
-  float edge = sqrt(max(dot(ahead - behind + 0.3 * (farAhead - farBehind), slope), 0.0));
-  edge *= 1.0 - 0.7 * smoothstep(0.1, 0.3, knotOf(texel));
-  float valley = ahead.r + behind.r - 2.0 * here + 0.6 * (farAhead.r + farBehind.r - 2.0 * here);
-  // A thin light line is drawn along itself too, not along the two dark sides.
-  float gleam = max(here - max(farAhead.r, farBehind.r), 0.0) * smoothstep(0.25, 0.5, -valley);
-  valley = max(valley, 3.0 * gleam * (1.0 - smoothstep(0.04, 0.12, knotOf(texel))));
-  return half4(sqrt(float2(0.3 * edge + 0.36 * valley, valley)), 0.0, 1.0);
-}`);
-
 // Each pixel near a crest of the energy holds the crest's normal, its distance along that normal, and its height.
 const CRESTS = defineShader(`${FLOW}
 uniform shader energy;
+uniform float reach;
 
 half4 main(float2 p) {
   float2 n = normalOf(flow.eval(p).rgb);
   float here = energy.eval(p).r;
-  float ahead = energy.eval(p + 2.0 * n).r;
-  float behind = energy.eval(p - 2.0 * n).r;
+  float ahead = energy.eval(p + reach * n).r;
+  float behind = energy.eval(p - reach * n).r;
   float bend = 2.0 * here - ahead - behind;
-  float offset = (ahead - behind) / max(bend, 1e-4);
-  float height = bend > 0.002 && abs(offset) < 2.0 ? here : 0.0;
-  return half4(atan(n.y, n.x) / 3.14159265, saturate(0.5 + offset / 4.0), height, 1.0);
+  float offset = 0.5 * (ahead - behind) / max(bend, 1e-4);
+  float height = bend > 0.002 && abs(offset) < 1.0 ? max(here, energy.eval(p + offset * reach * n).r) : 0.0;
+  return half4(atan(n.y, n.x) / 3.14159265, saturate(0.5 + offset * reach / 8.0), height, 1.0);
 }`);
 
-export function findCrests({ shade }, { plain, soft, flow }) {
-  const combed = shade(COMB, { flow, field: plain });
-  const energy = shade(COMB, { flow, field: shade(ENERGY, { flow, plain: combed, soft }) });
-  return { energy, crests: shade(CRESTS, { flow, energy }) };
-}
+/** The crests of `energy`, compared `reach` pixels (at most 4) to each side across the `flow`. */
+export const markCrests = (shade, maps, factor) => shade(CRESTS, maps, factor);

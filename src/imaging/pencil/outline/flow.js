@@ -13,6 +13,11 @@ float2 normalOf(float3 texel) {
   float2 twice = directionOf(texel) + float2(1e-4, 0.0);
   float cosine = twice.x / length(twice);
   return sqrt(saturate(0.5 + float2(0.5, -0.5) * cosine)) * float2(twice.y < 0.0 ? -1.0 : 1.0, 1.0);
+}
+
+// Scans and exports often carry a sliver of frame. This is 1 for a line that runs along the border.
+float frameAt(float2 p, float2 normal, float2 size) {
+  return dot(step(min(p, size - p), float2(7.0)), smoothstep(0.8, 0.95, normal * normal));
 }`;
 
 // The colour structure tensor. Its weight saturates, so that a strong edge does not bend its faint neighbours.
@@ -65,14 +70,15 @@ half4 main(float2 p) {
 
 /**
  * Blurs away what does not stand out from its surroundings (fur, pores, foliage), keeping the share `texture` of it,
- * and finds the flow of what is left. `edges` and `broadEdges` are flow maps of the picture before that.
+ * and finds the flow of what is left. The three `edges` are flow maps of the picture before that, ever more blurred.
  */
 export function findFlow({ shade, blur, shrink }, { sharp, soft }, texture) {
   const edges = shade(TENSOR, { picture: sharp, soft }, 2);
   const broadEdges = blur(shrink(edges, 4), 5);
-  const standsOut = shade(STANDS_OUT, { edges: blur(edges, 2.5), around: blur(broadEdges, 14) }, 2);
+  const wideEdges = blur(broadEdges, 14);
+  const standsOut = shade(STANDS_OUT, { edges: blur(edges, 2.5), around: wideEdges }, 2);
   const plain = shade(SIMPLIFY, { sharp, soft, standsOut, texture });
   const tensor = shade(TENSOR, { picture: plain, soft }, 2);
   const flow = shade(STEADY, { tight: blur(tensor, 1.6), broad: blur(shrink(tensor, 4), 4.5) }, 2);
-  return { edges, broadEdges, plain, flow };
+  return { edges, broadEdges, wideEdges, plain, flow };
 }

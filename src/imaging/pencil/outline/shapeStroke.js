@@ -1,52 +1,44 @@
 const TAPER_POINTS = 7;
 const TIP_WIDTH = 0.4;
-const THINNEST = 1.5;
-const THICKEST = 3.3;
 const LOOP_GAP = 5;
+// A point is left out while the line from the last one kept passes this close to the next.
+const MOST_STRAY = 0.12;
+const MOST_SKIPPED = 5;
 
-/** A moving average whose window narrows toward the ends, which therefore stay where they are. */
-function average(values, radius) {
-  const sums = [0];
-  values.forEach((value, index) => sums.push(sums[index] + value));
-  return values.map((_, index) => {
-    const reach = Math.min(radius, index, values.length - 1 - index);
-    return (sums[index + reach + 1] - sums[index - reach]) / (2 * reach + 1);
-  });
+/** Bends the points at one end sideways, so that the stroke runs into its joint without a kink. */
+function leanToward(joint, points, end, way) {
+  const { x, y, dx, dy } = points[end];
+  const aside = (joint.x - x) * dy - (joint.y - y) * dx;
+  const count = Math.min(Math.round(2 * Math.abs(aside)), points.length >> 1);
+  const share = count / (count + Math.abs((joint.x - x) * dx + (joint.y - y) * dy) / 2 + 0.5);
+  for (let step = 0; step < count; step++) {
+    const point = points[end + way * step];
+    const shift = aside * (share * (1 - step / count)) ** 1.5;
+    points[end + way * step] = { x: point.x + shift * dy, y: point.y - shift * dx, width: point.width };
+  }
 }
 
-const smoothed = (points, key, radius) =>
-  average(
-    points.map((point) => point[key]),
-    radius,
-  );
-
-/** Steadies a line as a hand would. A deep, sharp one may move a third of a pixel, and a vague one up to three. */
-function steady(points) {
-  const depths = smoothed(points, "depth", 3);
-  const xs = average(smoothed(points, "x", 4), 4);
-  const ys = average(smoothed(points, "y", 4), 4);
-  points.forEach(({ x, y }, index) => {
-    const slack = Math.min(0.3 + 0.09 / (depths[index] + 0.001), 3);
-    const share = Math.min(slack / (Math.hypot(xs[index] - x, ys[index] - y) + 1e-6), 1);
-    xs[index] = x + share * (xs[index] - x);
-    ys[index] = y + share * (ys[index] - y);
-  });
-  return { xs: average(xs, 1), ys: average(ys, 1) };
-}
-
-/** A chosen stroke as a smooth spine of `{ x, y, width }`: heavier where it matters, and tapered at loose ends. */
+/** A chosen stroke as a spine of `{ x, y, width }`, tapered at loose ends and with few points where it is straight. */
 export function shapeStroke({ points: own, head, tail }) {
-  const joint = (end, at) => (at ? [{ ...end, x: at.x, y: at.y }] : []);
-  const points = [...joint(own[0], head), ...own, ...joint(own.at(-1), tail)];
-  const isLoop = Math.hypot(own[0].x - own.at(-1).x, own[0].y - own.at(-1).y) < LOOP_GAP;
-  const taper = (joined, fromEnd) => (joined || isLoop ? 1 : Math.min(TIP_WIDTH + fromEnd / TAPER_POINTS, 1));
-
-  const { xs, ys } = steady(points);
-  const salience = smoothed(points, "salience", 6);
-  const crispness = smoothed(points, "crispness", 5);
-  return points.map((_, index) => {
-    const width = Math.min(Math.max(1.95 + 0.2 * salience[index] + 0.45 * crispness[index], THINNEST), THICKEST);
-    const ends = Math.min(taper(head, index), taper(tail, points.length - 1 - index));
-    return { x: xs[index], y: ys[index], width: width * ends };
-  });
+  const points = own.slice();
+  if (head) leanToward(head, points, 0, 1);
+  if (tail) leanToward(tail, points, points.length - 1, -1);
+  const last = points.length - 1;
+  const isLoop = Math.hypot(points[0].x - points[last].x, points[0].y - points[last].y) < LOOP_GAP;
+  const spine = head ? [{ x: head.x, y: head.y, width: points[0].width }] : [];
+  for (let index = 0, kept = 0; index <= last; index++) {
+    const { x, y, width } = points[index];
+    const fromHead = head || isLoop ? TAPER_POINTS : index;
+    const fromTail = tail || isLoop ? TAPER_POINTS : last - index;
+    const taper = TIP_WIDTH + (fromHead < fromTail ? fromHead : fromTail) / TAPER_POINTS;
+    if (taper >= 1 && index > 1 && index < last - 1 && index - kept <= MOST_SKIPPED) {
+      const [from, middle, next] = [points[kept], points[(kept + index + 1) >> 1], points[index + 1]];
+      const area = (middle.x - from.x) * (next.y - from.y) - (middle.y - from.y) * (next.x - from.x);
+      if (area * area < MOST_STRAY ** 2 * ((next.x - from.x) ** 2 + (next.y - from.y) ** 2)) continue;
+    }
+    spine.push({ x, y, width: taper < 1 ? taper * width : width });
+    kept = index;
+  }
+  if (tail) spine.push({ x: tail.x, y: tail.y, width: points[last].width });
+  return spine;
 }
