@@ -70,6 +70,8 @@ export function createPasses(size) {
     shade: (...pass) => temporary(shade(...pass)),
     shrink: (...pass) => temporary(shrink(...pass)),
     blur: (...pass) => temporary(blur(...pass)),
+    // A pass that lasts only until `use` has drawn from it, so that its texture can serve again.
+    shadeFor: (use, ...pass) => withScope((brief) => use(brief(shade(...pass)))),
   });
 
   return { size, stretch, bind, drawTile, fill, shade, blur, within };

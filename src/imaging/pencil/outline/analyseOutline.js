@@ -23,6 +23,12 @@ export const stepFor = (detail) => STEPS.find((step) => detail <= step.detail);
 
 const readMap = (image) => ({ bytes: readTexture(image), width: image.width(), height: image.height() });
 
+/** Reads back the images that `find` names and frees all that it drew, so the next search reuses those textures. */
+const readMaps = (passes, find) =>
+  withScope((temporary) =>
+    Object.fromEntries(Object.entries(find(passes.within(temporary))).map(([name, image]) => [name, readMap(image)])),
+  );
+
 /** Every curve that might be drawn, rated point by point, and the map of accents. */
 export function analyseOutline(passes, photo, { detail, texture }, enlargement) {
   return withScope((temporary) => {
@@ -30,14 +36,13 @@ export function analyseOutline(passes, photo, { detail, texture }, enlargement) 
     const maps = { photo, ...perceive(scoped, photo) };
     Object.assign(maps, findFlow(scoped, maps, texture));
     Object.assign(maps, findSetting(scoped, maps, enlargement));
-    Object.assign(maps, findContours(scoped, maps));
-    const { fine, broad } = findCreases(scoped, maps);
     const read = {
-      contours: readMap(maps.contours),
-      salience: readMap(mapSalience(scoped, maps)),
-      fineCreases: readMap(fine),
-      broadCreases: readMap(broad),
-      fringes: readMap(findFringes(scoped, maps)),
+      ...readMaps(passes, (brief) => {
+        const found = findContours(brief, maps);
+        return { contours: found.contours, salience: mapSalience(brief, { ...maps, ...found }) };
+      }),
+      ...readMaps(passes, (brief) => findCreases(brief, maps)),
+      ...readMaps(passes, (brief) => ({ fringes: findFringes(brief, maps) })),
     };
     const curves = findCurves(read, thresholdFor(detail));
     return { curves, accents: findAccents(passes, maps, temporary) };

@@ -2,14 +2,16 @@ const LEAST_POINTS = 12;
 const LONGEST_BRIDGE = 44;
 // In pixels of bridge for each point of the shorter stroke.
 const BRIDGE_PER_POINT = 0.8;
-const LEAST_ALIGNMENT = 0.87;
+const LEAST_ALIGNMENT = 0.82;
 const HEADING_POINTS = 6;
 // A line that is this salient just before its end really ends there, as in a drawing. One that fades may go on.
 const SURE_SALIENCE = 4;
 const SURE_REACH = 6;
 const LEAST_CLOSING_POINTS = 25;
+// A stroke that is joined at its other end is part of a longer line, and counts as this much longer.
+const JOINED_POINTS = 35;
 const LONGEST_CLOSING = 50;
-const CLOSING_PER_POINT = 0.4;
+const CLOSING_PER_POINT = 0.55;
 
 function looseEnds(stroke) {
   const { points } = stroke;
@@ -66,10 +68,12 @@ export function bridgeGaps(strokes) {
 
 /** Carries the loose ends of long strokes on to the strokes that they point at, further if they would merge. */
 export function closeJunctions(strokes, ink) {
-  const ends = strokes.filter(({ points }) => points.length >= LEAST_CLOSING_POINTS).flatMap(looseEnds);
+  const ends = strokes.filter(({ points }) => points.length >= LEAST_POINTS).flatMap(looseEnds);
   for (const { stroke, side, point, before, isSure } of ends) {
-    const reach = Math.min(CLOSING_PER_POINT * stroke.points.length, LONGEST_CLOSING);
-    const crossingReach = Math.min(reach / 2, 8 + point.kind.reach);
+    const length = stroke.points.length + (stroke.head || stroke.tail ? JOINED_POINTS : 0);
+    if (length < LEAST_CLOSING_POINTS) continue;
+    const reach = Math.min(CLOSING_PER_POINT * length, LONGEST_CLOSING);
+    const crossingReach = Math.min(0.7 * reach, 2 * point.kind.reach);
     stroke[side] = isSure ? ink.meeting(before, point, SURE_REACH) : ink.meeting(before, point, crossingReach, reach);
   }
 }

@@ -40,8 +40,8 @@ half4 main(float2 p) {
   return half4(sqrt(float2(0.3 * edge + 0.36 * valley, valley)), 0.0, 1.0);
 }`);
 
-export function findContours({ shade }, { plain, soft, flow }) {
+export function findContours({ shade, shadeFor }, { plain, soft, flow }) {
   const combed = shade(COMB, { flow, field: plain });
-  const energy = shade(COMB, { flow, field: shade(ENERGY, { flow, plain: combed, soft }) });
+  const energy = shadeFor((field) => shade(COMB, { flow, field }), ENERGY, { flow, plain: combed, soft });
   return { combed, energy, contours: markCrests(shade, { flow, energy, reach: 2 }) };
 }

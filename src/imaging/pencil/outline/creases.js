@@ -52,8 +52,9 @@ half4 main(float2 p) {
   float clean = 1.0 - smoothstep(0.15, 0.2, wide.r / (wide.g + 0.001));
   float3 edges = wideEdges.eval(p).rgb;
   float varied = smoothstep(0.35, 0.6, knotOf(edges) / (edges.b + 0.01));
-  float intricacy = clean * varied * smoothstep(0.235, 0.295, wideActivity.eval(p).r);
-  float4 weights = mix(float4(0.58, 0.6, 0.8, -0.25), float4(0.25, 0.15, 0.0, 0.0), intricacy);
+  float inFocus = smoothstep(0.05, 0.3, setting.eval(p).g);
+  float intricacy = clean * varied * inFocus * smoothstep(0.235, 0.295, wideActivity.eval(p).r);
+  float4 weights = mix(float4(0.85, 0.6, 0.6, -0.5), float4(0.15, 0.15, 0.0, 0.0), intricacy);
   return barAt(p, 0.009, mix(6.0, 15.0, intricacy), weights);
 }`);
 
@@ -66,7 +67,7 @@ half4 main(float2 p) {
   float fine = finer.eval(p).r;
   float caution = 0.6 * smoothstep(0.26, 0.36, wideActivity.eval(p).r);
   caution += 1.5 * smoothstep(0.04, 0.3, fine) + 2.5 * smoothstep(0.22, 0.4, fine);
-  return barAt(p, 0.004, 10.0, float4(2.1 + caution, -0.3, 0.1, -1.35));
+  return barAt(p, 0.004, 10.0, float4(2.1 + caution, -0.3, 0.1, -1.37));
 }`);
 
 const PLAIN_TO_SEE = defineShader(`
@@ -108,18 +109,18 @@ half4 main(float2 p) {
 const FINE = { barShader: FINE_BARS, factor: 1, reach: 2.4, evenness: 0.5 };
 const BROAD = { barShader: BROAD_BARS, factor: 2, reach: 6.5, evenness: 3 };
 
-function creasesOf({ shade, blur, shrink }, picture, maps, { barShader, factor, reach, evenness }) {
-  const bends = shrink(shade(BENDS, { picture, reach }, factor), 2 * factor);
+function creasesOf({ shade, shadeFor, blur, shrink }, picture, maps, { barShader, factor, reach, evenness }) {
+  const bends = shadeFor((image) => shrink(image, 2 * factor), BENDS, { picture, reach }, factor);
   const flow = blur(bends, 0.55 * reach);
   const bars = shade(barShader, { ...maps, flow, bends: blur(shrink(bends, 4 * factor), 4 + 2 * reach) }, 4 * factor);
-  const clarity = shade(CLARITY, { flow, picture, bars, reach, evenness }, factor);
-  const energy = shade(ALONG, { flow, clarity, reach }, factor);
+  const smoothAlong = (clarity) => shade(ALONG, { flow, clarity, reach }, factor);
+  const energy = shadeFor(smoothAlong, CLARITY, { flow, picture, bars, reach, evenness }, factor);
   return { energy, crests: markCrests(shade, { flow, energy, reach: 0.65 * reach }, factor) };
 }
 
 /** Crest maps of the creases up to about 4 px wide, and of those about 10 px wide. */
 export function findCreases(passes, maps) {
   const fine = creasesOf(passes, maps.sharp, maps, FINE);
-  const finer = passes.blur(passes.shade(PLAIN_TO_SEE, fine, 2), 3.5);
-  return { fine: fine.crests, broad: creasesOf(passes, maps.soft, { ...maps, finer }, BROAD).crests };
+  const finer = passes.shadeFor((image) => passes.blur(image, 3.5), PLAIN_TO_SEE, fine, 2);
+  return { fineCreases: fine.crests, broadCreases: creasesOf(passes, maps.soft, { ...maps, finer }, BROAD).crests };
 }

@@ -1,8 +1,8 @@
 // Each kind of curve comes from a crest map of its own, at 1 / `factor` of the preview's size.
 // - A curve starts on a crest of `leastSeed` and goes on down to `leastHeight`, as bytes of that map.
 // - Its salience gains `lengthWeight` times the logarithm of its length over the `usual` one, in points.
-// - Kinds of higher `precedence` are drawn sooner. Two strokes keep their `girth`s apart, and lose salience by
-//   `shyness` up to twice as far.
+// - Kinds of higher `precedence` are drawn sooner, and so are longer curves, up to any `longestRanked`.
+// - Two strokes keep their `girth`s apart, and lose salience by `shyness` up to twice as far.
 // - A loose end costs `endPrice`, and may be carried `reach` pixels to meet a stroke. A stroke that does not link two
 //   others has at least `shortest` points, and one that does a quarter of that.
 // - A contour has a `width` and `slack` for each point. The other kinds have one for all.
@@ -11,8 +11,8 @@ export const CONTOUR = {
   factor: 1,
   leastSeed: 25,
   leastHeight: 11,
-  lengthWeight: 0.25,
-  usual: 30,
+  lengthWeight: 0.35,
+  usual: 28,
   precedence: 1,
   girth: 3.25,
   shyness: 0.5,
@@ -44,6 +44,7 @@ export const BROAD_CREASE = {
   lengthWeight: 0.55,
   usual: 35,
   precedence: 1,
+  longestRanked: 35,
   girth: 4.5,
   shyness: 1.2,
   endPrice: 5,

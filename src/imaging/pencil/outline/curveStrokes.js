@@ -12,6 +12,12 @@ const CROWDED_GAIN = -1.3;
 const ELBOW_ROOM = 2;
 // Curves of two kinds that run close together are mostly one feature, found twice.
 const STRANGERS_ROOM = 1.5;
+// A shorter stub would use up a loose end that could have been carried across a gap.
+const LEAST_EXTENSION = 16;
+// In pixels. Two joints that are closer than this are mostly on one stroke.
+const LEAST_LINK = 16;
+const LONGEST_GAP = 32;
+const GAP_GAIN = 0.3;
 const MERGING_POINTS = 4;
 
 /** What a curve would gain if all its salient points were drawn, less the price of two ends that meet others. */
@@ -45,6 +51,17 @@ function weigh({ points, kind }, threshold, ink) {
   return { gains, crowders };
 }
 
+/** A short stretch from a long stroke's loose end to another stroke closes a gap, and is drawn however faint it is. */
+function favourGaps(gains, prices, joints, crowders) {
+  let from = -Infinity;
+  joints.forEach((_, to) => {
+    if (to - from <= LONGEST_GAP && !crowders[from] && Math.min(prices[from], prices[to]) < 0) {
+      for (let index = from; index < to; index++) gains[index] = Math.max(gains[index], GAP_GAIN);
+    }
+    from = to;
+  });
+}
+
 /** The stretches of a curve that are worth drawing beside the ink so far, each with the points that its ends join. */
 export function curveStrokes(curve, threshold, ink) {
   const { points, kind } = curve;
@@ -70,7 +87,12 @@ export function curveStrokes(curve, threshold, ink) {
   if (!crowders[0]) offerJoint(0, ink.meeting(points[2], points[0], reach), MEETING_SHARE);
   if (!crowders[count - 1]) offerJoint(count, ink.meeting(points[count - 3], points[count - 1], reach), MEETING_SHARE);
 
-  const leastPointsOf = (from, to) => (joints[from] && joints[to] ? 1 + kind.shortest / 4 : kind.shortest);
+  favourGaps(gains, prices, joints, crowders);
+  function leastPointsOf(from, to) {
+    const [head, tail] = [joints[from], joints[to]];
+    if (head && tail && Math.hypot(head.x - tail.x, head.y - tail.y) > LEAST_LINK) return 1 + kind.shortest / 4;
+    return Math.max(kind.shortest, Math.min(prices[from], prices[to]) < 0 ? LEAST_EXTENSION : 0);
+  }
   return bestRuns(gains, prices)
     .filter(([from, to]) => to - from >= leastPointsOf(from, to) && !(crowders[from] && crowders[to - 1]))
     .map(([from, to]) => ({ points: points.slice(from, to), head: joints[from] ?? null, tail: joints[to] ?? null }));

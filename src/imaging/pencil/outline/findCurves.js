@@ -13,7 +13,7 @@ function rankOf({ points, kind }) {
     const salience = points[index].salience + 0.3;
     if (salience > 0) sum += salience < MOST_COUNTED ? salience * salience : MOST_COUNTED * MOST_COUNTED;
   }
-  return kind.precedence * sum;
+  return kind.precedence * sum * Math.min((kind.longestRanked ?? Infinity) / points.length, 1);
 }
 
 /** The curves worth drawing at `threshold`, rated and steadied, main lines first. */

@@ -1,4 +1,4 @@
-// A fringe is where a textured mass ends against a ground of its own tone, such as dark hair in a dark room.
+// A fringe is where a dark, textured mass ends against a ground of its own tone, such as hair in an unlit room.
 import { defineShader } from "../../shader";
 import { markCrests } from "./crests";
 import { FLOW } from "./flow";
@@ -39,7 +39,8 @@ half4 main(float2 p) {
   float2 inside = setting.eval(p + 40.0 * inward).rg;
   float change = sqrt(max(abs(near) * min(middle.g, far.g), 0.0)) * inside.r * inside.g;
   change *= 1.0 - smoothstep(0.1, 0.25, max(abs(middle.r), 0.6 * abs(far.r)));
-  return half4(change / (change + 0.105), 0.0, 0.0, 1.0);
+  change *= 1.0 - smoothstep(0.2, 0.4, masses.eval(p).r);
+  return half4(change / (change + 0.08), 0.0, 0.0, 1.0);
 }`);
 
 /** A half-size crest map of the fringes. */

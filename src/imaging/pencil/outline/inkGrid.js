@@ -2,8 +2,8 @@ const CELL = 3;
 // In cells: how far to each side of a stroke its points can be found.
 const SPREAD = 5;
 const MARGIN = 22;
-const TIP_POINTS = 3;
-const LEAST_TIPPED_POINTS = 20;
+const TIP_POINTS = 6;
+const LEAST_TIPPED_POINTS = 26;
 const BORDER = 4;
 const LEAST_PARALLEL = 0.7;
 

@@ -37,7 +37,7 @@ half4 main(float2 p) {
   float2 ahead = sidesAt(p, reach);
   float2 behind = sidesAt(p, -reach);
   float2 ridges = here - max(ahead, behind);
-  float noise = mix(0.007, 0.002, smoothstep(0.05, 0.25, here));
+  float noise = mix(0.0055, 0.002, smoothstep(0.05, 0.25, here));
   float ridge = max(max(ridges.x, ridges.y) - noise, 0.0);
   return half4(5.0 * sqrt(ridge), 2.0 * sqrt(length(ahead - behind)), skinOf(photo.eval(p).rgb), 1.0);
 }`);
@@ -57,11 +57,11 @@ half4 main(float2 p) {
 }`);
 
 /** `enlargement` is how many preview pixels one pixel of the source spans, which makes its finest texture coarser. */
-export function findSetting({ shade, blur, shrink }, maps, enlargement) {
+export function findSetting({ shade, shadeFor, blur, shrink }, maps, enlargement) {
   const activity = blur(shade(ACTIVITY, maps, 4), 7);
   const wideActivity = blur(shrink(activity, 16), 80);
   const reach = 2.4 * Math.min(Math.max(enlargement, 1), 2);
-  const surface = blur(shrink(shade(SURFACE, { ...maps, reach }, 2), 4), 7);
+  const surface = shadeFor((image) => blur(shrink(image, 4), 7), SURFACE, { ...maps, reach }, 2);
   const nearSurface = blur(shrink(surface, 8), 18);
   const setting = shade(SETTING, { surface: nearSurface, wideActivity }, 8);
   return { activity, wideActivity, surface, wideSurface: blur(shrink(nearSurface, 32), 90), setting };
