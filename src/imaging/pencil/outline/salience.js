@@ -37,16 +37,16 @@ half4 main(float2 p) {
   // A change that goes on and on is shading or something out of focus.
   float vagueness = 1.5 * (1.0 - smoothstep(0.35, 0.62, length(near) / (length(far) + 0.005)));
   float contour = strength + colourChange + grainChange + isolation + shapeliness - vagueness;
-  contour += 6.08 - 0.7 * dot(off, off);
+  contour += 6.04 - 0.7 * dot(off, off);
 
   // A soft edge above the tone around it is the rim of a highlight. Other soft edges are shading if they are on skin,
   // and out of focus if there is no texture near. Lips, though, often differ from skin only in redness.
   float3 around = setting.eval(p).rgb;
   float steepness = length(combed.eval(p + 2.0 * n).rgb - combed.eval(p - 2.0 * n).rgb) / (length(near) + 0.005);
   float softness = max(1.0 - smoothstep(0.7, 1.15, steepness), 0.6 * around.r);
-  float highlight = smoothstep(-0.2, 0.5, (soft.eval(p).r - wide.eval(p).r) / (abs(near.r) + 0.02));
+  float highlight = smoothstep(0.0, 0.35, (soft.eval(p).r - wide.eval(p).r) / (abs(near.r) + 0.02));
   float redness = smoothstep(0.012, 0.035, abs(near.g)) * smoothstep(0.2, 0.5, abs(near.g) / (abs(near.r) + 0.01));
-  contour -= softness * (0.6 * highlight + mix(0.7 * (1.0 - around.g), 0.4 + 2.4 * highlight, around.b));
+  contour -= softness * (0.6 * highlight + mix(0.7 * (1.0 - around.g), 0.2 + 2.8 * highlight, around.b));
   contour += 1.3 * around.b * redness - 0.25 * around.r;
 
   float crispness = 2.0 * log(line.g + 0.01) - 0.7 * calmerSide - 0.6 * clutter - 0.4 * dot(off, off) + 0.6;
