@@ -6,8 +6,8 @@ const LET_GO_MILLISECONDS = 500;
 
 export const disposeSoon = (image) => image && setTimeout(() => image.dispose(), LET_GO_MILLISECONDS);
 
-/** Loads an image once `isWanted`, as `{ image, error, progress }`, and disposes of it on leaving. */
-export function useLoadedImage(load, isWanted = true) {
+/** Loads an image or a renderer once `isWanted`, as `{ loaded, error, progress }`, and disposes of it on leaving. */
+export function useLoaded(load, isWanted = true) {
   const [state, setState] = useState({});
   const start = useEffectEvent(load);
 
@@ -16,14 +16,14 @@ export function useLoadedImage(load, isWanted = true) {
     const loading = new AbortController();
     const { signal } = loading;
     const show = (next) => signal.aborted || setState(next);
-    const loaded = start({ signal, onProgress: (progress) => show({ progress }) });
-    loaded.then(
-      (image) => show({ image }),
+    const result = start({ signal, onProgress: (progress) => show({ progress }) });
+    result.then(
+      (loaded) => show({ loaded }),
       (error) => show({ error }),
     );
     return () => {
       loading.abort();
-      loaded.then(disposeSoon, () => {});
+      result.then(disposeSoon, () => {});
     };
   }, [isWanted]);
 

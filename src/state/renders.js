@@ -1,10 +1,10 @@
 import pLimit from "p-limit";
 import { whenActive } from "../device/whenActive";
-import { createRenderer } from "../imaging/renderer";
 import { repository } from "../storage/repository";
 import { recordOf, storePicture, withFiles, writeChanges } from "./drawingsStore";
 import { inkKey, photoKey, thumbKeyOf } from "./renderKeys";
-import { loadImage, loadSource, requireSource } from "./storedFiles";
+import { openRenderer } from "./sharedRenderer";
+import { loadImage, requireSource } from "./storedFiles";
 import { storeThumbnail } from "./thumbnails";
 
 const KEYS = { photo: photoKey, ink: inkKey };
@@ -25,8 +25,7 @@ async function staleKinds(record) {
 async function renderKinds(record, kinds, { onProgress, signal }) {
   if (kinds.length === 0) return {};
   onProgress?.(0);
-  const source = await loadSource(record.drawing.id);
-  const renderer = createRenderer(source);
+  const renderer = await openRenderer(record.drawing.id);
   const rendered = {};
   try {
     for (const [index, kind] of kinds.entries()) {
@@ -38,7 +37,6 @@ async function renderKinds(record, kinds, { onProgress, signal }) {
     return rendered;
   } finally {
     renderer.dispose();
-    source.dispose();
   }
 }
 

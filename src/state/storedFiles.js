@@ -22,11 +22,6 @@ export async function requireSource(id) {
   await restoreFigure(id);
 }
 
-export async function loadSource(id) {
-  await requireSource(id);
-  return loadImage(recordOf(id).drawing.imagePath);
-}
-
 /** An address for an image component: undefined at first, and null if the file is lost. */
 export function useFileUri(path) {
   const [uri, setUri] = useState();

@@ -137,7 +137,8 @@ describe("a practice figure", () => {
     expect(drawing).toMatchObject({ source: "figure", figureId: "pear", title: "Pear" });
     expect(edit).toMatchObject({ pencil: true, detail: 100 });
     expect(cache.ink.size.width).toBe(3072);
-    expect(createRenderer).toHaveBeenCalled();
+    // The full-size render took over Edit's analysis.
+    expect(createRenderer).toHaveBeenCalledTimes(1);
 
     createRenderer.mockClear();
     await press("All drawings");
@@ -195,12 +196,12 @@ describe("a render", () => {
   });
 
   test("whose drawing is deleted midway leaves nothing", async () => {
-    await startRender();
     const rendering = unfinished();
     createRenderer.mockImplementationOnce((source) => {
       const renderer = createRenderer(source);
       return { ...renderer, renderFile: (edit) => rendering.then(() => renderer.renderFile(edit)) };
     });
+    await startRender();
     await press("All drawings");
     expect((await onlyDrawing()).cache.ink).toBe(null);
     await press("Drawing options", "Delete", "Delete");

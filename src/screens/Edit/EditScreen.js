@@ -8,14 +8,12 @@ import { BottomDock } from "../../components/BottomDock";
 import { Dialog } from "../../components/Dialog";
 import { PageHeader } from "../../components/Page";
 import { PictureProblem } from "../../components/PictureProblem";
-import { useLoadedImage } from "../../components/skiaImages";
 import { ToolButton } from "../../components/ToolButton";
 import { useMeasured } from "../../components/useMeasured";
 import { whileFocused } from "../../components/whileFocused";
 import { DEFAULT_EDIT } from "../../imaging/editSettings";
 import { pictureOf, saveEdit } from "../../state/changeDrawing";
 import { inTurn, recordOf, useRecordPart } from "../../state/drawingsStore";
-import { loadSource } from "../../state/storedFiles";
 import { colors, pt } from "../../utils/theme";
 import { CropFrame } from "./CropFrame";
 import { EditPanel } from "./EditPanel";
@@ -38,7 +36,6 @@ function Editor({ id, onRetry }) {
   const insets = useSafeAreaInsets();
   const edit = useRecordPart(id, "edit");
   const picture = pictureOf(useRecordPart(id, "drawing"), edit);
-  const source = useLoadedImage(() => loadSource(id));
   const [page, onPageLayout] = useMeasured();
   const [dock, onDockLayout] = useMeasured();
   const [tab, setTab] = useState("adjust");
@@ -46,10 +43,9 @@ function Editor({ id, onRetry }) {
   const [unconfirmed, setUnconfirmed] = useState(null);
   const [beforeReset, setBeforeReset] = useState(null);
   const [mayTurn, setMayTurn] = useState(() => !recordOf(id).alignment.everLocked);
-  const preview = usePreview(source.image, edit, tab === "crop");
+  const preview = usePreview(id, edit, tab === "crop");
 
-  const error = source.error ?? preview.error;
-  if (error) return <PictureProblem id={id} error={error} onRetry={onRetry} />;
+  if (preview.error) return <PictureProblem id={id} error={preview.error} onRetry={onRetry} />;
 
   async function change(changes) {
     if (!mayTurn && turnsPicture(edit, changes)) return setUnconfirmed(changes);

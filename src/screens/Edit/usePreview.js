@@ -1,10 +1,10 @@
 import { createPicture } from "@shopify/react-native-skia";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useChangingImage } from "../../components/skiaImages";
+import { useChangingImage, useLoaded } from "../../components/skiaImages";
 import { UNIT_RECT } from "../../geometry/rect";
-import { createRenderer } from "../../imaging/renderer";
 import { withScope } from "../../imaging/scope";
 import { unitPicture } from "../../imaging/unitPicture";
+import { openRenderer } from "../../state/sharedRenderer";
 
 // A canvas throws on a null picture.
 const BLANK = createPicture(() => {});
@@ -13,42 +13,37 @@ const BLANK = createPicture(() => {});
  * Draws the saved edit into a shared unit picture. `tryOut(changes)` draws it with unsaved changes, with no React render:
  * at most once a frame, and the latest wins.
  */
-export function usePreview(source, edit, isUncropped) {
+export function usePreview(id, edit, isUncropped) {
+  const { loaded: renderer, error: loadError } = useLoaded(() => openRenderer(id));
   const [shown, show] = useChangingImage(BLANK);
-  const [error, setError] = useState(null);
-  const renderer = useRef(null);
-  const frame = useRef(null);
-
-  useEffect(() => {
-    if (!source) return;
-    renderer.current = createRenderer(source);
-    return () => {
-      cancelAnimationFrame(frame.current);
-      renderer.current.dispose();
-      renderer.current = null;
-    };
-  }, [source]);
-
+  const [drawError, setDrawError] = useState(null);
   const wanted = useRef(null);
+
+  // A gesture can end after the screen has gone.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => (isOpen.current = false);
+  }, []);
+
   const tryOut = useCallback(
     (changes) => {
-      if (!source) return;
+      if (!renderer) return;
       const isWaiting = wanted.current !== null;
       wanted.current = { ...edit, ...changes, ...(isUncropped && { crop: UNIT_RECT }) };
       if (isWaiting) return;
-      frame.current = requestAnimationFrame(() => {
+      requestAnimationFrame(() => {
         try {
-          const draw = (temporary) => unitPicture(temporary(renderer.current.preview(wanted.current)));
-          if (renderer.current) show(withScope(draw));
-        } catch (failure) {
-          setError(failure);
+          if (isOpen.current) show(withScope((temporary) => unitPicture(temporary(renderer.preview(wanted.current)))));
+        } catch (error) {
+          setDrawError(error);
         }
         wanted.current = null;
       });
     },
-    [source, edit, isUncropped, show],
+    [renderer, edit, isUncropped, show],
   );
 
   useEffect(() => tryOut({}), [tryOut]);
-  return { shown, error, tryOut };
+  return { shown, error: loadError ?? drawError, tryOut };
 }

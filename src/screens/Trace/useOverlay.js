@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useLoadedImage } from "../../components/skiaImages";
+import { useLoaded } from "../../components/skiaImages";
 import { useRecordPart } from "../../state/drawingsStore";
 import { loadRender } from "../../state/renders";
 
@@ -9,12 +9,14 @@ export function useOverlay(id) {
   const isLesson = useRecordPart(id, "drawing").source === "lesson";
   const [swaps, setSwaps] = useState(0);
 
-  const ink = useLoadedImage((options) => loadRender(id, "ink", options), pencil);
-  const photo = useLoadedImage((options) => loadRender(id, "photo", options), !isLesson && (!pencil || swaps > 0));
-  const showsInk = pencil && (swaps % 2 === 0 || !photo.image);
+  const ink = useLoaded((options) => loadRender(id, "ink", options), pencil);
+  const photo = useLoaded((options) => loadRender(id, "photo", options), !isLesson && (!pencil || swaps > 0));
+  const showsInk = pencil && (swaps % 2 === 0 || !photo.loaded);
+  const { loaded: image, progress } = showsInk ? ink : photo;
 
   return {
-    ...(showsInk ? ink : photo),
+    image,
+    progress,
     error: ink.error ?? photo.error,
     hasInk: pencil,
     showsInk,
