@@ -1,5 +1,5 @@
 import { AlphaType, BlendMode, ClipOp, ColorType, Skia } from "@shopify/react-native-skia";
-import { withScope } from "./scope";
+import { withScope } from "../utils/scope";
 
 export const TILE = 1024;
 

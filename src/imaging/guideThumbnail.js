@@ -2,7 +2,7 @@ import { ImageFormat, PaintStyle, Skia, StrokeCap } from "@shopify/react-native-
 import { HEAD_ASPECT, projectHead } from "../geometry/headGuide";
 import { mapLines, svgPath } from "../geometry/lines";
 import { scaling } from "../geometry/matrix";
-import { withScope } from "./scope";
+import { withScope } from "../utils/scope";
 
 const HEIGHT = 480;
 const WIDTH = Math.round(HEIGHT * HEAD_ASPECT);

@@ -1,9 +1,9 @@
 import { BlendMode, Skia } from "@shopify/react-native-skia";
+import { withScope } from "../utils/scope";
 import { isPreview } from "./framing";
 import { accentShader } from "./pencil/outline/accents";
 import { SHADINGS } from "./pencil/shading";
 import { sketchShader } from "./pencil/sketch";
-import { withScope } from "./scope";
 import { createStages, PHOTO } from "./stages";
 
 /** Makes `(edit, output, tile) => texture`: one tile of the finished picture at the size `output`. */

@@ -1,7 +1,7 @@
 import { FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
+import { withScope } from "../utils/scope";
 import { gaussian } from "./gaussian";
 import { drawTexture } from "./gpu";
-import { withScope } from "./scope";
 
 const { Clamp } = TileMode;
 

@@ -1,7 +1,7 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
 import { stillToRecording } from "../geometry/headOn";
+import { withScope } from "../utils/scope";
 import { decodeImage } from "./decodeImage";
-import { withScope } from "./scope";
 
 const JPEG_QUALITY = 85;
 

@@ -1,8 +1,8 @@
 import { AlphaType } from "@shopify/react-native-skia";
+import { withScope } from "../utils/scope";
 import { framedSize, ownLongSide, previewSize } from "./framing";
 import { TILE } from "./gpu";
 import { createLayers } from "./layers";
-import { withScope } from "./scope";
 import { createInkSheet, createPhotoSheet } from "./sheets";
 import { createStageCache } from "./stageCache";
 

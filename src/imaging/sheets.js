@@ -1,8 +1,8 @@
 // A sheet gathers the tiles of a large render in ordinary memory and encodes them as a file.
 import { AlphaType, ColorType, ImageFormat, Skia } from "@shopify/react-native-skia";
+import { withScope } from "../utils/scope";
 import { drawTexture, readTexture } from "./gpu";
 import { createPasses } from "./passes";
-import { withScope } from "./scope";
 import { defineShader } from "./shader";
 
 const JPEG = { format: ImageFormat.JPEG, quality: 92, extension: "jpg" };

@@ -1,5 +1,5 @@
 import { BlendMode, FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia";
-import { withScope } from "./scope";
+import { withScope } from "../utils/scope";
 
 /**
  * Records an image that fills the unit square, in the colour `tint` if that is given. Mipmaps keep its thin lines whole

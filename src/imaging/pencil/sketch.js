@@ -1,5 +1,5 @@
+import { withScope } from "../../utils/scope";
 import { readTexture } from "../gpu";
-import { withScope } from "../scope";
 import { defineShader } from "../shader";
 import { emptyHistogram, percentile } from "./histogram";
 

@@ -2,9 +2,9 @@ import { createPicture } from "@shopify/react-native-skia";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useChangingImage, useLoaded } from "../../components/skiaImages";
 import { UNIT_RECT } from "../../geometry/rect";
-import { withScope } from "../../imaging/scope";
 import { unitPicture } from "../../imaging/unitPicture";
 import { openRenderer } from "../../state/sharedRenderer";
+import { withScope } from "../../utils/scope";
 
 // A canvas throws on a null picture.
 const BLANK = createPicture(() => {});

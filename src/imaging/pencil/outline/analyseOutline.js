@@ -1,5 +1,5 @@
+import { withScope } from "../../../utils/scope";
 import { readTexture } from "../../gpu";
-import { withScope } from "../../scope";
 import { findAccents } from "./accents";
 import { findCreases } from "./creases";
 import { findContours } from "./contours";

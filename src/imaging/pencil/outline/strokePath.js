@@ -1,5 +1,5 @@
 import { Skia } from "@shopify/react-native-skia";
-import { withScope } from "../../scope";
+import { withScope } from "../../../utils/scope";
 
 /** The polygon around a spine: up one side and down the other, with a point at each end. */
 function outlineOf(spine, boldness) {
