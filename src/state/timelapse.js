@@ -4,7 +4,7 @@ import { rectifyStill } from "../imaging/rectify";
 import { framePath } from "../storage/paths";
 import { repository } from "../storage/repository";
 import { UserError } from "../utils/userError";
-import { inTurn, publish, recordOf, tidy, withFiles } from "./drawingsStore";
+import { inTurn, publish, recordOf, tidy, useDrawings, withFiles } from "./drawingsStore";
 import { emptyTimelapse } from "./newRecord";
 import { useSettings } from "./settings";
 import { loadImage } from "./storedFiles";
@@ -14,6 +14,8 @@ const MOST_FRAMES = 3600;
 const LEAST_FREE_MEGABYTES = 200;
 
 const timelapseOf = (id) => recordOf(id).timelapse;
+
+export const useHasFrames = (id) => useDrawings(({ records }) => records[id]?.timelapse.frameCount > 0);
 
 async function writeTimelapse(id, changes) {
   const timelapse = { ...timelapseOf(id), ...changes };

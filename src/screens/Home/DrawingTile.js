@@ -6,9 +6,9 @@ import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Touchable } from "../../components/Touchable";
-import { useDrawings } from "../../state/drawingsStore";
 import { refreshThumbnail } from "../../state/renders";
 import { useFileUri } from "../../state/storedFiles";
+import { useHasFrames } from "../../state/timelapse";
 import { colors, pt, radii, TOUCH_TARGET } from "../../utils/theme";
 
 const DAY = { date: { year: "numeric", month: "short", day: "numeric" } };
@@ -43,7 +43,7 @@ export const DrawingTile = memo(function DrawingTile({ tile: drawing, width, onM
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = drawing;
-  const hasRecording = useDrawings(({ records }) => records[id]?.timelapse.frameCount > 0);
+  const hasRecording = useHasFrames(id);
   const uri = useFileUri(drawing.thumbPath);
 
   useFocusEffect(

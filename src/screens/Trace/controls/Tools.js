@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/Row";
 import { ToolButton } from "../../../components/ToolButton";
-import { useDrawings } from "../../../state/drawingsStore";
 import { showToast } from "../../../state/notices";
-
-export const useHasFrames = (id) => useDrawings(({ records }) => records[id]?.timelapse.frameCount > 0);
+import { useHasFrames } from "../../../state/timelapse";
 
 export function Tools({ trace, options, onOptions }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/Row";
+import { useHasFrames } from "../../../state/timelapse";
 import { RecordBadge, TiltBadge, UnlockBadge } from "./Badges";
-import { useHasFrames } from "./Tools";
 
 function Exits({ id, isLesson }) {
   const { t } = useTranslation();
